@@ -34,6 +34,21 @@ export const HOLIDAYS = [
   'chuseok',
   'chuseokNext',
 ] as const;
+/** What the barrier-free badge warns of, worst first. */
+export const CAUTIONS = ['steps', 'steep', 'lips', 'rough', 'narrow', 'sloped', 'partOnly'] as const;
+export const SUIT_QUALIFIERS = ['companion', 'partOnly', 'outdoorOnly', 'indoorOnly', 'steep'] as const;
+export const SUIT_REASONS = [
+  'recommended',
+  'stepFree',
+  'toilet',
+  'restArea',
+  'rentalWheelchair',
+  'brailleOrAudio',
+  'visualSupport',
+  'hearingAids',
+  'noSoundNeeded',
+  'infantSupport',
+] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type SiteType = (typeof SITE_TYPES)[number];
@@ -45,3 +60,6 @@ export type MainObstacle = (typeof MAIN_OBSTACLES)[number];
 export type RouteObstacleKind = (typeof ROUTE_OBSTACLES)[number];
 export type Surface = (typeof SURFACES)[number];
 export type Holiday = (typeof HOLIDAYS)[number];
+export type Caution = (typeof CAUTIONS)[number];
+export type SuitQualifier = (typeof SUIT_QUALIFIERS)[number];
+export type SuitReason = (typeof SUIT_REASONS)[number];
