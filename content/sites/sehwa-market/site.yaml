@@ -1,0 +1,71 @@
+name: { en: Sehwa Five-Day Market, ko: 세화민속오일시장 }
+type: market
+setting: mixed
+position: [33.526863, 126.856437]
+address: { en: '1412 Haemajihaean-ro, Gujwa-eup, Jeju City', ko: 제주시 구좌읍 해맞이해안로 1412 }
+description:
+  en: Sehwa's seaside market is the largest five-day market in eastern Jeju. Villagers and traders gather here between the harbour and the beach to buy and sell everyday goods. A walk round the harbour leads on to a breakwater lighthouse.
+  ko: 바닷가에 서는 제주 동부 최대의 오일장입니다. 장날이면 포구와 해변 사이의 장터에 주민과 상인이 모여 갖가지 물건을 사고팝니다. 포구를 따라가면 방파제 등대까지 둘러볼 수 있습니다.
+sources: [kto-places-2026, survey-2020]
+phone: { number: 064-782-0520, source: kto-places-2026 }
+hours:
+  source: kto-places-2026
+  open: [{ from: '08:00', to: '14:00' }]
+  marketDays: [5, 10, 15, 20, 25, 30]
+  note:
+    en: Hours vary from stall to stall.
+    ko: 영업시간은 점포마다 다릅니다.
+stepFree:
+  extent: main
+  note:
+    en: The way into the market has no step. Watch for drainage channels between the stalls.
+    ko: 시장 진입로에 턱이 없습니다. 시장 안에서는 배수로를 조심해야 합니다.
+  sources: [kto-access-2022, visitjeju-2023]
+obstacle:
+  kind: steep
+  avoidable: false
+  note:
+    en: The entrance on the harbour side has a ramp of about 25%.
+    ko: 포구 쪽 입구에 약 25%의 경사로가 있습니다.
+  sources: [survey-2020]
+features:
+  toilet:
+    value: yes
+    note:
+      en: The market has an accessible toilet, but its toilets open on market days only. The harbour, about 200 m north, has men's and women's accessible toilets too.
+      ko: 시장에 장애인 화장실이 있으나 시장 화장실은 장날에만 엽니다. 북쪽으로 약 200m 떨어진 세화항에도 남녀 장애인 화장실이 있습니다.
+    sources: [kto-access-2022, visitjeju-2023, survey-2020, toilets-2025]
+  parking:
+    value: yes
+    note:
+      en: The market has accessible parking. Its exact place is not recorded.
+      ko: 장애인 전용 주차구역이 있습니다. 정확한 위치는 확인되지 않았습니다.
+    sources: [visitjeju-2023]
+  rampOrLift:
+    value: partial
+    note:
+      en: There is no step on the way in, but the ramp at the harbour-side entrance is about 25%.
+      ko: 진입로에 턱은 없지만 포구 쪽 입구의 경사로가 약 25%로 가파릅니다.
+    sources: [survey-2020, kto-access-2022]
+dependsOnSound: false
+facilities:
+  - kind: parking
+    name: { en: Public car park, ko: 공용주차장 }
+    position: [33.526863, 126.856437]
+    source: survey-2020
+  - kind: parking
+    name: { en: Accessible bays, ko: 장애인 주차구역 }
+    accessible: true
+    source: visitjeju-2023
+  - kind: toilet
+    name: { en: Sehwa harbour toilet, ko: 세화항 화장실 }
+    accessible: true
+    position: [33.527812, 126.856902]
+    source: survey-2020
+  - kind: toilet
+    name: { en: Toilet inside the market, ko: 시장 안 화장실 }
+    position: [33.525890, 126.857817]
+    note:
+      en: Open on market days only.
+      ko: 장날에만 엽니다.
+    source: survey-2020
