@@ -14,7 +14,7 @@
 - { kind: town, rank: 2, name: { en: Jocheon, ko: 조천 }, position: [33.5348, 126.6343] }
 - { kind: town, rank: 3, name: { en: Hangyeong, ko: 한경 }, position: [33.3501, 126.1841] }
 - { kind: town, rank: 3, name: { en: Hamdeok, ko: 함덕 }, position: [33.5402, 126.668] }
-- { kind: town, rank: 3, name: { en: Gimnyeong, ko: 김녕 }, position: [33.5581, 126.74] }
+- { kind: town, rank: 3, name: { en: Gimnyeong, ko: 김녕 }, position: [33.5544, 126.7513] }
 - { kind: town, rank: 3, name: { en: Wimi, ko: 위미 }, position: [33.2713, 126.6624] }
 - { kind: town, rank: 3, name: { en: Seongeup, ko: 성읍 }, position: [33.3884, 126.7882] }
 - { kind: town, rank: 3, name: { en: Gyorae, ko: 교래 }, position: [33.4316, 126.6746] }
@@ -50,3 +50,26 @@
 - { kind: islet, rank: 3, name: { en: Beomseom, ko: 범섬 }, position: [33.2179, 126.5162] }
 - { kind: islet, rank: 3, name: { en: Munseom, ko: 문섬 }, position: [33.2262, 126.5661] }
 - { kind: islet, rank: 3, name: { en: Seopseom, ko: 섶섬 }, position: [33.2298, 126.5992] }
+
+# Ground that people walk on but that the heights read as sea. The coast is drawn round each path, with no label.
+- kind: shore
+  name: Gwangchigi sand spit, on Olle route 1
+  path: [[33.457, 126.9279], [33.4589, 126.9296], [33.4599, 126.9313]]
+- kind: shore
+  name: Iho harbour # survey-2020
+  path: [[33.5039, 126.4541], [33.5021, 126.4533], [33.5013, 126.4535], [33.5018, 126.4524], [33.5026, 126.4522]]
+- kind: shore
+  name: Sehwa harbour # survey-2020
+  path: [[33.5278, 126.8569], [33.529, 126.8573], [33.5299, 126.8585]]
+- kind: shore
+  name: Unjin ferry terminal # survey-2021
+  path: [[33.2103, 126.2593], [33.2099, 126.2584], [33.2098, 126.2574], [33.2111, 126.2557]]
+- kind: shore
+  name: Unjin breakwater # survey-2021
+  path: [[33.2105, 126.2552], [33.2075, 126.2567], [33.2073, 126.2572], [33.207, 126.2593]]
+- kind: shore
+  name: Gapado pier # survey-early
+  path: [[33.1748, 126.2712], [33.176, 126.2714]]
+- kind: shore
+  name: Gapado north-west shore road # survey-early
+  path: [[33.1727, 126.2668], [33.1725, 126.2666]]

@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import type { LatLng } from '../../src/lib/geo';
 
 const ZOOM = 11;
 const TILE_SIZE = 512;
@@ -19,8 +20,9 @@ export interface Heights {
   grid: Grid;
   /** Metres above the sea, interpolated between cells; 0 beyond the tiles. Too coarse to give a path's slope. */
   heightAt(lat: number, lng: number): number;
-  /** Where a point of the grid lies. The centre of the first cell is (0.5, 0.5). */
-  positionAt(x: number, y: number): { lat: number; lng: number };
+  /** Where a position lies on the grid. The centre of the first cell is (0.5, 0.5). */
+  pointAt(lat: number, lng: number): { x: number; y: number };
+  positionAt(x: number, y: number): LatLng;
 }
 
 async function findTiles(tilesDir: string) {
@@ -66,12 +68,18 @@ export async function loadHeights(tilesDir: string): Promise<Heights> {
   await Promise.all(tiles.map(({ file, x, y }) => pasteTile(grid, file, x * TILE_SIZE - left, y * TILE_SIZE - top)));
 
   const cell = (x: number, y: number) => (x >= 0 && x < width ? (grid.values[y * width + x] ?? 0) : 0);
+  const pointAt = (lat: number, lng: number) => ({
+    x: (lng / 360 + 0.5) * WORLD_SIZE - left,
+    y: (0.5 - Math.asinh(Math.tan(lat * RADIANS)) / (2 * Math.PI)) * WORLD_SIZE - top,
+  });
 
   return {
     grid,
+    pointAt,
     heightAt(lat, lng) {
-      const x = (lng / 360 + 0.5) * WORLD_SIZE - left - 0.5;
-      const y = (0.5 - Math.asinh(Math.tan(lat * RADIANS)) / (2 * Math.PI)) * WORLD_SIZE - top - 0.5;
+      const point = pointAt(lat, lng);
+      const x = point.x - 0.5;
+      const y = point.y - 0.5;
       const column = Math.floor(x);
       const row = Math.floor(y);
       const along = (line: number) => cell(column, line) * (column + 1 - x) + cell(column + 1, line) * (x - column);

@@ -1,10 +1,10 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { extent } from 'd3-array';
+import { extent, pairs } from 'd3-array';
 import type { Feature, FeatureCollection, GeoJSON, GeoJsonProperties, Geometry, MultiPolygon } from 'geojson';
 import { type Grid, type Heights, loadHeights } from './heights';
-import { type Landmark, readLandmarks } from './landmarks';
+import { type Label, readLandmarks, type Shore } from './landmarks';
 import { blurred, type Outline, toGeometry, trace, widened, withoutHoles } from './outlines';
 
 const ISLAND_DIR = path.join(__dirname, '../../src/lib/island');
@@ -23,9 +23,29 @@ const feature = (properties: GeoJsonProperties, geometry: Geometry): Feature => 
   geometry,
 });
 
-function traceCoast(grid: Grid): Outline {
+const misplaced = (name: string) =>
+  new Error(`landmarks.yaml: ${name} is not on the island. Write a position as [latitude, longitude].`);
+
+function addShore(land: Grid, shore: Shore, heights: Heights) {
+  const points = shore.path.map(([lat, lng]) => heights.pointAt(lat, lng));
+  if (!points.every(({ x, y }) => x >= 0 && x < land.width && y >= 0 && y < land.height)) throw misplaced(shore.name);
+  for (const [from, to] of pairs(points)) {
+    const steps = Math.ceil(Math.hypot(to.x - from.x, to.y - from.y)) + 1;
+    for (let step = 0; step <= steps; step++) {
+      const x = Math.floor(from.x + ((to.x - from.x) * step) / steps);
+      const y = Math.floor(from.y + ((to.y - from.y) * step) / steps);
+      land.values[y * land.width + x] = 1;
+    }
+  }
+  // The listed points weigh more, or smoothing would wear away the tip of a pier.
+  for (const { x, y } of points) land.values[Math.floor(y) * land.width + Math.floor(x)] = 2;
+}
+
+function traceCoast(heights: Heights, shores: Shore[]): Outline {
+  const { grid } = heights;
   // The sea is exactly 0 m, while marshes and harbour land can read below it.
   const land = { ...grid, values: grid.values.map((metres) => (metres === 0 ? 0 : 1)) };
+  for (const shore of shores) addShore(land, shore, heights);
   return withoutHoles(trace(blurred(land, COAST.blur), LAND_SHARE, COAST.shortestRing));
 }
 
@@ -39,10 +59,8 @@ function drawBands(heights: Heights): Feature[] {
   );
 }
 
-function drawLandmark({ kind, rank, name, position: [lat, lng] }: Landmark, boundary: MultiPolygon): Feature {
-  if (!booleanPointInPolygon([lng, lat], boundary)) {
-    throw new Error(`landmarks.yaml: ${name.en} is not on the island. Write its position as [latitude, longitude].`);
-  }
+function drawLabel({ kind, rank, name, position: [lat, lng] }: Label, boundary: MultiPolygon): Feature {
+  if (!booleanPointInPolygon([lng, lat], boundary)) throw misplaced(name.en);
   return feature({ kind, ...name, rank }, { type: 'Point', coordinates: [lng, lat] });
 }
 
@@ -54,8 +72,8 @@ function boundsOf({ coordinates }: MultiPolygon) {
 
 /** Works out the app's drawing of the island and its on-island boundary from ground heights. */
 export async function drawIsland(tilesDir: string, contentDir: string, outDir = ISLAND_DIR): Promise<void> {
-  const [heights, landmarks] = await Promise.all([loadHeights(tilesDir), readLandmarks(contentDir)]);
-  const coast = traceCoast(heights.grid);
+  const [heights, { labels, shores }] = await Promise.all([loadHeights(tilesDir), readLandmarks(contentDir)]);
+  const coast = traceCoast(heights, shores);
   if (coast.length === 0) throw new Error(`The tiles in ${tilesDir} show no land.`);
   const land = toGeometry(coast, heights, COAST);
   const boundary = toGeometry(widened(coast, BOUNDARY.margin, heights.grid), heights, BOUNDARY);
@@ -64,7 +82,7 @@ export async function drawIsland(tilesDir: string, contentDir: string, outDir = 
     features: [
       feature({ kind: 'coast' }, land),
       ...drawBands(heights),
-      ...landmarks.map((landmark) => drawLandmark(landmark, boundary)),
+      ...labels.map((label) => drawLabel(label, boundary)),
     ],
   };
   await mkdir(outDir, { recursive: true });
