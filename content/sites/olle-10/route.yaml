@@ -12,8 +12,8 @@ points:
   - { at: [33.225167, 126.299682], row: 26 }
   - { at: [33.224821, 126.299062], row: 25 }
   - { at: [33.223171, 126.296115], row: 23, surface: mat, slope: { reported: sloped }, obstacles: [{ kind: narrow, widthCm: 110, note: { en: Coir matting on a slight incline., ko: 야자 매트가 깔려 있고 약간 비탈집니다. } }] }
-  - { at: [33.222918, 126.295707], row: 22, surface: deck }
-  - { at: [33.222404, 126.294962], row: 21, surface: unknown, obstacles: [{ kind: narrow, widthCm: 85, note: { en: Under the pines., ko: 소나무 그늘 구간입니다. } }] }
+  - { at: [33.222918, 126.295707], row: 22, surface: unknown }
+  - { at: [33.222404, 126.294962], row: 21, obstacles: [{ kind: narrow, widthCm: 85, note: { en: Under the pines., ko: 소나무 그늘 구간입니다. } }] }
   - { at: [33.220304, 126.294395], row: 20 }
   - { at: [33.216642, 126.293297], row: 19 }
   - { at: [33.21534, 126.294164], row: 18 }

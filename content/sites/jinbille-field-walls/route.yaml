@@ -1,0 +1,29 @@
+source: survey-2021
+file: 제주특별자치도_월정리진빌레밭담길_무장애여행위치정보.csv
+start: { en: Seafront car park, ko: 투명카약 주차장 }
+end: { en: Second car park, ko: 카페 앞 주차장 }
+points:
+  - { at: [33.563878, 126.778958], row: 2, obstacles: [{ kind: rough, note: { en: The car park is laid with grass blocks., ko: 주차장 바닥이 잔디 블록입니다. } }, { kind: lip, heightCm: 14, avoidable: true, note: { en: On to the deck. Use the cycle lane instead., ko: 데크에 턱이 있으니 자전거 도로를 이용하세요. } }] }
+  - { at: [33.563027, 126.779532], row: 6, obstacles: [{ kind: lip, heightCm: 3 }, { kind: traffic, note: { en: 'By the cycle lane there is no pedestrian crossing. The other way, over the crossing, is only 70 cm wide.', ko: 자전거 도로로 오면 횡단보도가 없습니다. 횡단보도를 건너오는 길은 폭이 70cm입니다. } }] }
+  - { at: [33.563518, 126.778621], row: 11, obstacles: [{ kind: rough, note: { en: Speed hump., ko: 과속방지턱이 있습니다. } }] }
+  - { at: [33.563508, 126.778512], row: 12, obstacles: [{ kind: lip, heightCm: 18, avoidable: true, note: { en: The pavement has no dropped kerb., ko: 인도에 경사로가 없습니다. } }, { kind: traffic, note: { en: Keep to the road to avoid the kerb., ko: 인도 턱을 피해 차도로 가야 합니다. } }] }
+  - { at: [33.562751, 126.777934], row: 13 }
+  - { at: [33.56226, 126.778052], row: 14 }
+  - { at: [33.561921, 126.778655], row: 15, surface: asphalt }
+  - { at: [33.561231, 126.779871], row: 16 }
+  - { at: [33.560824, 126.780659], row: 17, surface: concrete, obstacles: [{ kind: narrow }, { kind: rough, note: { en: A rut 17 cm wide., ko: 폭 17cm로 길이 파여 있습니다. } }] }
+  - { at: [33.560411, 126.781613], row: 18, obstacles: [{ kind: rough, note: { en: 'A round hollow, and breaks 17 to 20 cm wide.', ko: 둥글게 파인 곳과 폭 17~20cm로 깨진 곳이 있습니다. } }] }
+  - { at: [33.559239, 126.784693], row: 19 }
+  - { at: [33.558753, 126.785447], row: 20 }
+  - { at: [33.558499, 126.784457], row: 21 }
+  - { at: [33.558631, 126.78148], row: 22 }
+  - { at: [33.55849, 126.780718], row: 23, slope: { degrees: [5, 7], direction: up, untilRow: 24 }, obstacles: [{ kind: rough, note: { en: The surface is pitted., ko: 바닥이 파여 있습니다. } }] }
+  - { at: [33.558162, 126.779973], row: 24 }
+  - { at: [33.557974, 126.779673], row: 25, slope: { degrees: [7, 8], direction: up, untilRow: 26 } }
+  - { at: [33.557814, 126.779356], row: 26 }
+  - { at: [33.55777, 126.778917], row: 27 }
+  - { at: [33.558282, 126.776897], row: 28, surface: asphalt }
+  - { at: [33.559929, 126.776454], row: 30, slope: { degrees: [3, 4], direction: down } }
+  - { at: [33.560296, 126.776471], row: 31, slope: { degrees: [3, 5], direction: down, untilRow: 32 } }
+  - { at: [33.561436, 126.776494], row: 32 }
+  - { at: [33.563453, 126.778307], row: 33 }
