@@ -1,7 +1,10 @@
 source: survey-2021
 file: 제주특별자치도_월정리진빌레밭담길_무장애여행위치정보.csv
 start: { en: Seafront car park, ko: 투명카약 주차장 }
-end: { en: Second car park, ko: 카페 앞 주차장 }
+end: { en: Junction at the foot of the hill, ko: 내리막 끝 삼거리 }
+coverage:
+  en: The survey ends at a junction about 350 m from the start. The way back to the car park was not traced.
+  ko: 조사는 출발점에서 약 350m 떨어진 삼거리에서 끝납니다. 주차장으로 돌아가는 길은 기록되지 않았습니다.
 points:
   - { at: [33.563878, 126.778958], row: 2, obstacles: [{ kind: rough, note: { en: The car park is laid with grass blocks., ko: 주차장 바닥이 잔디 블록입니다. } }, { kind: lip, heightCm: 14, avoidable: true, note: { en: On to the deck. Use the cycle lane instead., ko: 데크에 턱이 있으니 자전거 도로를 이용하세요. } }] }
   - { at: [33.563027, 126.779532], row: 6, obstacles: [{ kind: lip, heightCm: 3 }, { kind: traffic, note: { en: 'By the cycle lane there is no pedestrian crossing. The other way, over the crossing, is only 70 cm wide.', ko: 자전거 도로로 오면 횡단보도가 없습니다. 횡단보도를 건너오는 길은 폭이 70cm입니다. } }] }
@@ -26,4 +29,3 @@ points:
   - { at: [33.559929, 126.776454], row: 30, slope: { degrees: [3, 4], direction: down } }
   - { at: [33.560296, 126.776471], row: 31, slope: { degrees: [3, 5], direction: down, untilRow: 32 } }
   - { at: [33.561436, 126.776494], row: 32 }
-  - { at: [33.563453, 126.778307], row: 33 }
