@@ -73,9 +73,9 @@ support:
     sources: [kto-access-2022]
   stroller:
     note:
-      en: The information desk lends ten pushchairs free of charge, and there is a nursing room.
-      ko: 안내데스크에서 유아차 10대를 무료로 빌려주고 수유실도 있습니다.
-    sources: [kto-access-2022, roadview-2022]
+      en: There is a nursing room. The information desk lent ten pushchairs in 2022, but a newer listing says there are none.
+      ko: 수유실이 있습니다. 유아차는 2022년 자료에는 안내데스크에 10대가 있다고, 최근 자료에는 없다고 나옵니다.
+    sources: [roadview-2022, kto-access-2022, kto-places-2026]
 dependsOnSound: false
 facilities:
   - kind: parking

@@ -11,7 +11,7 @@ description:
 sources: [kto-places-2026, kto-access-2022]
 phone: { number: 064-728-8900, source: kto-places-2026 }
 hours:
-  source: kto-hours-2026
+  source: kto-places-2026
   open:
     - { months: [4, 5, 6, 7, 8, 9], from: '15:00', to: '23:00', lastEntry: '21:30' }
     - { months: [10, 11, 12, 1, 2, 3], from: '14:00', to: '22:00', lastEntry: '20:30' }
@@ -20,6 +20,9 @@ hours:
     dates: ['01-01']
     holidays: [seollal, chuseok]
     onHoliday: nextDay
+  note:
+    en: The observatory opens only on clear nights.
+    ko: 관측실은 맑은 날 밤에만 운영합니다.
 stepFree:
   extent: main
   note:
@@ -66,9 +69,9 @@ support:
     sources: [kto-access-2022]
   stroller:
     note:
-      en: Pushchairs can be borrowed. There is a playroom on the ground floor and a nursing room on level 2.
-      ko: 유아차를 빌릴 수 있습니다. 1층에 유아 놀이방, 2층에 수유실이 있습니다.
-    sources: [kto-access-2022]
+      en: There is a playroom on the ground floor and a nursing room on level 2. Pushchairs were lent in 2022, but a newer listing says they are not.
+      ko: 1층에 유아 놀이방, 2층에 수유실이 있습니다. 유아차는 2022년 자료에는 대여가 된다고, 최근 자료에는 안 된다고 나옵니다.
+    sources: [kto-access-2022, kto-places-2026]
 facilities:
   - kind: parking
     name: { en: Accessible bays, ko: 장애인 주차구역 }
