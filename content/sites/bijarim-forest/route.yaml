@@ -21,7 +21,8 @@ points:
   - { at: [33.487944, 126.808311], row: 17, surface: mat }
   - { at: [33.487803, 126.808369], row: 18, slope: { degrees: 6, direction: down } }
   - { at: [33.487756, 126.808377], row: 19, slope: { degrees: 10, direction: down } }
-  - { at: [33.487367, 126.808475], row: 21, surface: unknown, slope: { degrees: 11, direction: up }, obstacles: [{ kind: rough, note: { en: 'A stony, uneven stretch.', ko: 돌이 많아 바닥이 고르지 않습니다. } }] }
+  - { at: [33.487394, 126.80847], row: 20, surface: unknown, slope: { reported: sloped, direction: up } }
+  - { at: [33.487367, 126.808475], row: 21, slope: { degrees: 11, direction: up }, obstacles: [{ kind: rough, note: { en: 'A stony, uneven stretch.', ko: 돌이 많아 바닥이 고르지 않습니다. } }] }
   - { at: [33.487178, 126.808445] }
   - { at: [33.487133, 126.808284], row: 23, surface: mat, slope: { degrees: 10, direction: up } }
   - { at: [33.487116, 126.807922] }

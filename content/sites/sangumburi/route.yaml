@@ -18,9 +18,9 @@ points:
   - { at: [33.433391, 126.688947], row: 46, slope: { reported: sloped, direction: down } }
   - { at: [33.43253, 126.688907] }
   - { at: [33.432238, 126.688925], row: 11, surface: unknown, slope: { degrees: [7, 10], direction: up, lengthM: 300 } }
-  - { at: [33.432188, 126.688929], row: 47 }
-  - { at: [33.431964, 126.689623], row: 48 }
-  - { at: [33.431673, 126.690034], row: 50 }
+  - { at: [33.432188, 126.688929], row: 47, slope: { reported: sloped, direction: up } }
+  - { at: [33.431964, 126.689623], row: 48, slope: { reported: sloped, direction: up } }
+  - { at: [33.431673, 126.690034], row: 50, slope: { reported: sloped, direction: up } }
   - { at: [33.431381, 126.690483] }
   - { at: [33.431386, 126.69054], row: 12 }
   - { at: [33.431606, 126.690707] }

@@ -17,7 +17,7 @@ points:
   - { at: [33.204364, 126.289478], row: 9, slope: { reported: sloped, direction: up } }
   - { at: [33.204279, 126.289573], row: 13, slope: { degrees: [8, 9], direction: up, lengthM: 100 } }
   - { at: [33.203909, 126.289629] }
-  - { at: [33.20375, 126.289704], row: 14 }
+  - { at: [33.20375, 126.289704], row: 14, slope: { reported: sloped, direction: up } }
   - { at: [33.203565, 126.289885] }
   - { at: [33.203289, 126.290379], row: 17, surface: concrete }
   - { at: [33.203051, 126.291109] }

@@ -45,8 +45,8 @@ features:
   rampOrLift:
     value: yes
     note:
-      en: A zigzag flagstone ramp of 7% to 9% leads from the Sanbangsan car park. Watch for drains that can catch a wheel.
-      ko: 산방산 주차장에서 7~9%의 지그재그 판석 경사로가 이어집니다. 중간중간 배수로에 바퀴가 빠지지 않도록 주의해야 합니다.
+      en: A zigzag flagstone ramp of 7% to 9% leads from the Sanbangsan car park. Watch for drains that can catch a wheel, and an 8 cm lip at the lookout where it ends.
+      ko: 산방산 주차장에서 7~9%의 지그재그 판석 경사로가 이어집니다. 바퀴가 빠질 수 있는 배수로와 경사로 끝 전망대의 8cm 턱에 주의해야 합니다.
     sources: [survey-2021]
   rentalWheelchair:
     value: no
