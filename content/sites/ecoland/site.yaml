@@ -12,6 +12,9 @@ hours:
   source: kto-hours-2026
   open:
     - { from: '08:30', to: '19:30' }
+  note:
+    en: An earlier listing closes at 18:20, so ring before a late visit.
+    ko: 이전 자료에는 18:20에 닫는다고 되어 있으니 늦게 방문할 때는 전화로 확인하시기 바랍니다.
 stepFree:
   extent: part
   note:

@@ -12,6 +12,9 @@ hours:
   source: kto-hours-2026
   open:
     - { from: '09:00', to: '18:00', lastEntry: '16:30' }
+  note:
+    en: Entry may end an hour before sunset, so ring before a late visit.
+    ko: 일몰 1시간 전에 입장이 마감될 수 있으니 늦게 방문할 때는 전화로 확인하시기 바랍니다.
 stepFree:
   extent: outdoorOnly
   note:

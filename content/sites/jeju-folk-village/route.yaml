@@ -3,8 +3,8 @@ file: 025-2.csv
 start: { en: Accessible parking, ko: 장애인 주차구역 }
 end: { en: Main gate, ko: 정문 }
 coverage:
-  en: The maze and most house yards are left out. Some yards have sand, stone lips and short steep ramps.
-  ko: 미로동산과 대부분의 집 마당은 뺐습니다. 마당에는 모랫길과 돌턱, 짧고 가파른 경사로가 있기도 합니다.
+  en: Like the survey, the route leaves the asphalt main path to cross the sandy mountain hamlet. The maze and most house yards, with their lips and steep ramps, are left out.
+  ko: 조사 경로를 따라 아스팔트 주 관람로를 벗어나 모랫바닥인 산촌을 지납니다. 미로동산과, 턱이나 가파른 경사로가 있는 집 마당은 대부분 뺐습니다.
 points:
   - { at: [33.324128, 126.842830], row: 4 }
   - { at: [33.324142, 126.842636], row: 5, slope: { reported: sloped } }

@@ -15,8 +15,8 @@ hours:
 stepFree:
   extent: part
   note:
-    en: The way to the deer enclosure's entrance has no steps, and the exhibition hall has a ramp. The hillside trail has not been surveyed for steps.
-    ko: 관찰원 출입구까지 턱이 없고 전시관에는 경사로가 있습니다. 오름 숲길의 계단 여부는 조사되지 않았습니다.
+    en: The way to the deer enclosure's entrance has no steps, and the exhibition hall has a ramp. Whether the hillside trail has steps is not known.
+    ko: 관찰원 출입구까지 턱이 없고 전시관에는 경사로가 있습니다. 오름 숲길에 계단이 있는지는 확인되지 않았습니다.
   sources: [kto-access-2022, visitjeju-2023]
 features:
   toilet:

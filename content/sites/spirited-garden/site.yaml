@@ -50,12 +50,6 @@ features:
       en: Manual wheelchairs are lent free of charge.
       ko: 수동 휠체어를 무료로 빌려줍니다.
     sources: [kto-access-2022, visitjeju-2023]
-support:
-  stroller:
-    note:
-      en: Strollers can be borrowed.
-      ko: 유모차를 빌릴 수 있습니다.
-    sources: [kto-access-2022]
 dependsOnSound: false
 facilities:
   - kind: parking
