@@ -1,12 +1,7 @@
 import { Command } from 'commander';
-import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone';
-import utc from 'dayjs/plugin/utc';
+import { inKorea } from '../content/korea-time';
 import { someOf } from '../content/wording';
 import { publishedOption } from './options';
-
-dayjs.extend(utc);
-dayjs.extend(timezone);
 
 export const releasesCommand = new Command('releases')
   .description('list the releases that are kept, newest first')
@@ -18,7 +13,7 @@ export const releasesCommand = new Command('releases')
 
     console.log('Version        Korea time        Changed sites');
     for (const [index, { version, publishedAt, changedSites, restores }] of releases.entries()) {
-      const time = dayjs(publishedAt).tz('Asia/Seoul').format('YYYY-MM-DD HH:mm');
+      const time = inKorea(publishedAt).format('YYYY-MM-DD HH:mm');
       const marks = `${restores ? ` (restores ${restores})` : ''}${index === 0 ? ' (current)' : ''}`;
       console.log(`${version}  ${time}  ${someOf(changedSites)}${marks}`);
     }

@@ -3,7 +3,6 @@ import { position } from '../formats/common';
 import { hoursFile } from '../formats/hours-file';
 import { findImpossibleHours } from './check-hours';
 import type { Path, Remark } from './explain';
-import type { YamlFile } from './yaml-file';
 
 type Group = Record<string, unknown>;
 /** `sourceIds` is missing when sources.yaml cannot be read, and then no reference is blamed. */
@@ -45,19 +44,17 @@ const RULES = new Map<string, Rule>(
  * Applies the rules that hold wherever a field appears. It reads the file as written rather than as parsed, so that a
  * slip in one field does not hide the problems of the others.
  */
-export function checkFields(file: YamlFile<unknown>, sourceIds?: ReadonlySet<string>): void {
+export function findFieldFaults(raw: unknown, sourceIds?: ReadonlySet<string>): Remark[] {
   // A YAML alias can repeat a group, or even put it inside itself.
   const seen = new Set<unknown>();
-  function visit(group: unknown, above: Path) {
-    if (typeof group !== 'object' || group === null || seen.has(group)) return;
+  function visit(group: unknown, above: Path): Remark[] {
+    if (typeof group !== 'object' || group === null || seen.has(group)) return [];
     seen.add(group);
-    for (const [key, value] of Object.entries(group)) {
+    return Object.entries(group).flatMap(([key, value]) => {
       const path = [...above, Array.isArray(group) ? Number(key) : key];
-      for (const remark of RULES.get(key)?.(value, group as Group, sourceIds) ?? []) {
-        file.problem([...path, ...remark.path], remark.message);
-      }
-      visit(value, path);
-    }
+      const own = RULES.get(key)?.(value, group as Group, sourceIds) ?? [];
+      return [...own.map((remark) => ({ ...remark, path: [...path, ...remark.path] })), ...visit(value, path)];
+    });
   }
-  visit(file.raw, []);
+  return visit(raw, []);
 }

@@ -21,7 +21,9 @@ function findSpanFault(span: Span, earlier: Span[]): string | undefined {
   const { from, to, lastEntry } = span;
   if (from === '24:00') return 'nothing opens at 24:00; write 00:00';
   if (from === to) return `it opens and closes at ${from}; all day is 00:00 to 24:00`;
-  if (intervalOf(span).to > LATEST_NIGHT_CLOSE) return `it closes at ${to}, before it opens at ${from}`;
+  if (intervalOf(span).to > LATEST_NIGHT_CLOSE) {
+    return `it closes at ${to}, before it opens at ${from}; if it really stays open all night, split the hours at 24:00`;
+  }
   if (lastEntry && toInterval(from, lastEntry).to > intervalOf(span).to) {
     return `the last entry at ${lastEntry} is outside ${from} to ${to}`;
   }

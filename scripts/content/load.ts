@@ -6,7 +6,7 @@ import { compileSite, type CompiledSite } from '../compile/site';
 import { id as idFormat, type Bilingual } from '../formats/common';
 import { routeFile, type RouteFile } from '../formats/route-file';
 import { siteFile, type SiteFile } from '../formats/site-file';
-import { checkFields } from './check-fields';
+import { findFieldFaults } from './check-fields';
 import type { Path } from './explain';
 import { describePlace, Findings } from './findings';
 import { publicFacilitiesFile, sceneAlt, sourcesFile, type PublicFacility, type SourcesFile } from './formats';
@@ -29,6 +29,8 @@ export type LoadedSite = CompiledSite & { id: string; dir: string; folder: SiteF
 export type Content = {
   contentDir: string;
   sources: SourcesFile;
+  /** Known even while another part of sources.yaml is wrong. */
+  sourceIds?: ReadonlySet<string>;
   folders: SiteFolder[];
   sites: LoadedSite[];
   publicFacilities: PublicFacility[];
@@ -42,6 +44,20 @@ type Claim = { name: unknown; file: YamlFile<unknown>; path: Path };
 export const SITES_AT_ONCE = 8;
 
 const listNames = (dir: string) => (existsSync(dir) ? readdirSync(dir) : []).filter((name) => name[0] !== '.').sort();
+
+export function sitesDirOf(contentDir: string): string {
+  const sitesDir = join(contentDir, 'sites');
+  if (!existsSync(sitesDir)) throw new Error(`${contentDir} is not a content folder: it has no sites folder.`);
+  return sitesDir;
+}
+
+function checkingReader(findings: Findings, sourceIds?: ReadonlySet<string>): Read {
+  return (location, schema) => {
+    const file = readYaml(location, schema, findings);
+    for (const { path, message } of findFieldFaults(file?.raw, sourceIds)) file?.problem(path, message);
+    return file;
+  };
+}
 
 function reportDuplicates(claims: Claim[]) {
   const firsts = new Map<unknown, Claim>();
@@ -87,18 +103,11 @@ async function loadFolder(id: string, dir: string, read: Read, findings: Finding
 
 /** Reads and checks a content folder. Problems do not stop it: they are in `findings`, for the caller to act on. */
 export async function loadContent(contentDir: string): Promise<Content> {
-  const sitesDir = join(contentDir, 'sites');
-  if (!existsSync(sitesDir)) throw new Error(`${contentDir} is not a content folder: it has no sites folder.`);
-
+  const sitesDir = sitesDirOf(contentDir);
   const findings = new Findings();
-  const sources = readYaml(join(contentDir, 'sources.yaml'), sourcesFile, findings);
-  if (sources) checkFields(sources);
+  const sources = checkingReader(findings)(join(contentDir, 'sources.yaml'), sourcesFile);
   const sourceIds = sources?.raw ? new Set(Object.keys(sources.raw)) : undefined;
-  const read: Read = (path, schema) => {
-    const file = readYaml(path, schema, findings);
-    if (file) checkFields(file, sourceIds);
-    return file;
-  };
+  const read = checkingReader(findings, sourceIds);
 
   const ids = listNames(sitesDir).filter((id) => statSync(join(sitesDir, id)).isDirectory());
   const folders = await pLimit(SITES_AT_ONCE).map(ids, (id) => loadFolder(id, join(sitesDir, id), read, findings));
@@ -112,5 +121,5 @@ export async function loadContent(contentDir: string): Promise<Content> {
     return site?.data ? [{ id, dir, folder, file: site.data, ...compileSite(id, site.data, route?.data) }] : [];
   });
   const publicFacilities = loadPublicFacilities(join(contentDir, 'facilities'), read, findings);
-  return { contentDir, sources: sources?.data ?? {}, folders, sites, publicFacilities, findings };
+  return { contentDir, sources: sources?.data ?? {}, sourceIds, folders, sites, publicFacilities, findings };
 }

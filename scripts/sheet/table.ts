@@ -3,6 +3,7 @@ import { decode } from 'iconv-lite';
 import { readFile, stat } from 'node:fs/promises';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
+import { simplify } from './simplify';
 
 export type TableShape<Column extends string> = {
   /** The headings under which each column may come. Case, spaces and punctuation do not matter. */
@@ -33,8 +34,6 @@ const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'EUC-KR'];
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const SAVE_ADVICE = 'Save it as .xlsx or as CSV UTF-8.';
 
-/** For comparing names and words as people type them. */
-export const simplify = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 const tidy = (value: unknown) => (value instanceof Date ? value.toISOString() : String(value ?? '')).normalize().trim();
 
 function splitText(text: string, delimiter: string): Grid {

@@ -1,0 +1,2 @@
+/** For comparing headings and words as people type them: without case, spaces or punctuation. */
+export const simplify = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
