@@ -17,8 +17,8 @@ hours:
 stepFree:
   extent: main
   note:
-    en: The main entrance has no step, and the surveyed aisles cross the market from Gate 8 to Gate 1. Expect crowds and some broken tiles.
-    ko: 주출입구에 턱이 없고 8번 입구에서 1번 입구까지 통로가 이어집니다. 사람이 붐비고 타일이 깨진 곳이 있습니다.
+    en: The main entrance has no step, and the surveyed aisles cross the market from Gate 8 to Gate 1. Expect crowds, some broken tiles and a slippery slope with a lip.
+    ko: 주출입구에 턱이 없고 8번 입구에서 1번 입구까지 통로가 이어집니다. 사람이 붐비며, 타일이 깨진 곳과 턱이 있는 미끄러운 비탈이 있습니다.
   sources: [kto-access-2022, survey-2020]
 obstacle:
   kind: steep
@@ -43,8 +43,8 @@ features:
   rampOrLift:
     value: yes
     note:
-      en: The main entrance has no step. The aisle at Gate 4 is narrow, and one near Gate 7 is sloping and slippery, with a lip.
-      ko: 주출입구에 턱이 없습니다. 4번 입구 통로는 좁고, 7번 입구 안쪽에는 비탈지고 미끄러우며 턱이 있는 곳이 있습니다.
+      en: The main entrance has no step. The aisle at Gate 4 is narrow, and the floor between Gate 7 and the night market is sloping and slippery, with a lip.
+      ko: 주출입구에 턱이 없습니다. 4번 입구 통로는 좁고, 7번 입구와 야시장 사이에는 비탈지고 미끄러우며 턱이 있는 곳이 있습니다.
     sources: [kto-access-2022, survey-2020]
 support:
   visual:
@@ -79,6 +79,9 @@ facilities:
     name: { en: Multi-storey car park toilet, ko: 주차타워 1층 화장실 }
     accessible: true
     position: [33.510961, 126.526228]
+    note:
+      en: The city's 2025 list gives 09:00–22:00, on weekdays only.
+      ko: 제주시의 2025년 자료에는 평일 09:00–22:00에만 여는 것으로 되어 있습니다.
     source: survey-2020
   - kind: toilet
     name: { en: Fish traders' association toilet, ko: 수산시장 상인회 화장실 }
@@ -95,6 +98,10 @@ facilities:
     accessible: true
     position: [33.512066, 126.528847]
     source: survey-2020
+  - kind: toilet
+    name: { en: Customer support centre toilet, ko: 고객지원센터 1층 화장실 }
+    accessible: true
+    source: toilets-2025
   - kind: info
     name: { en: Information centre, ko: 제주시 종합안내센터 }
     position: [33.512486, 126.528144]

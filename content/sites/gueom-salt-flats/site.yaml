@@ -14,8 +14,8 @@ hours:
 stepFree:
   extent: main
   note:
-    en: The path from the harbour car park reaches the salt flats in about 100 m, with no steps recorded.
-    ko: 포구 주차장에서 돌염전까지는 약 100m이며, 도중에 기록된 계단은 없습니다.
+    en: The path from the harbour car park reaches the salt flats in about 100 m, with no steps recorded. One spot on the way, by the mackerel sculpture, is flagged for access with no details.
+    ko: 포구 주차장에서 돌염전까지는 약 100m이며, 도중에 기록된 계단은 없습니다. 다만 고등어 조형물 앞에는 내용이 적히지 않은 접근성 주의 표시가 있습니다.
   sources: [survey-2020]
 obstacle:
   kind: steep

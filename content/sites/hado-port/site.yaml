@@ -14,8 +14,8 @@ hours:
 stepFree:
   extent: part
   note:
-    en: The recommended course follows the coast from the harbour towards Rabbit Island, with no steps recorded on the way. It does not cross to the islet or climb the fortress wall.
-    ko: 추천 코스는 포구에서 토끼섬 쪽으로 해안을 따라가며, 도중에 기록된 계단은 없습니다. 섬으로 건너가거나 성벽에 오르지는 않습니다.
+    en: The surveyors recommend the coast from the harbour towards Rabbit Island and record no steps on the way, but give no slopes or surface. Their course does not cross to the islet or climb the fortress wall.
+    ko: 추천 코스는 포구에서 토끼섬 쪽으로 해안을 따라가며, 도중에 기록된 계단은 없으나 경사와 노면은 확인되지 않았습니다. 섬으로 건너가거나 성벽에 오르지는 않습니다.
   sources: [survey-2020]
 features:
   toilet:
@@ -27,8 +27,8 @@ features:
   restArea:
     value: yes
     note:
-      en: There is a rest spot near the fortress and a pavilion at the harbour.
-      ko: 별방진 근처에 쉼터가 있고 포구에 정자가 있습니다.
+      en: There is a rest spot near the fortress. The harbour pavilion may have steps, a slope or a poor surface.
+      ko: 별방진 근처에 쉼터가 있습니다. 포구의 정자는 계단이나 경사가 있거나 노면이 나쁠 수 있습니다.
     sources: [survey-2020]
 dependsOnSound: false
 facilities:
@@ -52,4 +52,7 @@ facilities:
   - kind: rest
     name: { en: Harbour pavilion, ko: 하도포구 정자 }
     position: [33.527577, 126.882686]
+    note:
+      en: Flagged for steps, a slope or a poor surface, with no details.
+      ko: 계단·경사·노면 관련 주의 표시가 있으나 자세한 내용은 없습니다.
     source: survey-2020

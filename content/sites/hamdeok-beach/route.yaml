@@ -1,10 +1,10 @@
 source: survey-early
 file: 038-2.csv
 start: { en: Seoubong car park, ko: 서우봉 주차장 }
-end: { en: Edge of the sand, ko: 백사장 입구 }
+end: { en: Foot of the steep bridge, ko: 가파른 다리 앞 }
 coverage:
-  en: 'The route follows the eastern promenade over the arched bridge. Wheelchairs should take the grass path beside that bridge, which was not traced.'
-  ko: '동쪽 산책로를 따라 구름다리를 건너는 경로입니다. 휠체어는 다리 옆 잔디길로 우회해야 하며, 우회로의 동선은 기록되지 않았습니다.'
+  en: The route ends at a bridge of about 19%, where the surveyors send wheelchairs left over the grass on a detour that they did not trace. The promenade goes on for about 260 m to the sand, rising and falling, with a climb of about 9%.
+  ko: 약 19% 경사의 다리 앞에서 끝납니다. 조사단은 휠체어에 왼쪽 잔디길로 우회하기를 권하지만 그 동선은 기록하지 않았습니다. 산책로는 오르내림과 약 9% 오르막을 지나 백사장까지 260m쯤 더 이어집니다.
 points:
   - { at: [33.544259, 126.674409], row: 2 }
   - { at: [33.544291, 126.674240] }
@@ -17,18 +17,4 @@ points:
   - { at: [33.544358, 126.673347], row: 24 }
   - { at: [33.544383, 126.673093] }
   - { at: [33.544520, 126.672896] }
-  - { at: [33.544585, 126.672669], row: 25, surface: deck, slope: { degrees: 11, direction: up } }
-  - { at: [33.544595, 126.672538] }
-  - { at: [33.544506, 126.672231], row: 26, surface: unknown, slope: { degrees: 11 } }
-  - { at: [33.544437, 126.671898] }
-  - { at: [33.544383, 126.671679], row: 28 }
-  - { at: [33.544271, 126.671547] }
-  - { at: [33.544337, 126.671466] }
-  - { at: [33.544353, 126.671339], row: 29, slope: { reported: sloped } }
-  - { at: [33.544351, 126.671327], row: 30, surface: deck, slope: { degrees: 5, direction: up } }
-  - { at: [33.544266, 126.671197], row: 31 }
-  - { at: [33.544175, 126.671066] }
-  - { at: [33.543989, 126.670935] }
-  - { at: [33.543790, 126.670862], row: 33 }
-  - { at: [33.543654, 126.670583], row: 35, surface: unknown }
-  - { at: [33.543565, 126.670390], row: 36 }
+  - { at: [33.544585, 126.672669], row: 25, slope: { degrees: 11, direction: up } }

@@ -31,8 +31,8 @@ features:
   toilet:
     value: yes
     note:
-      en: The block east of the beach office has separate men's and women's accessible toilets. Those at the office and the Seoubong car park have ramps of about 9% and 18%.
-      ko: 종합상황실 동쪽 화장실에 남녀가 구분된 장애인 화장실이 있습니다. 상황실과 서우봉 주차장의 화장실은 각각 약 9%, 18% 경사로를 지나야 합니다.
+      en: The block east of the beach office has separate men's and women's accessible toilets. Those at the office and the Seoubong car park have ramps of about 9% and 18%, and the latter also has a lip.
+      ko: 종합상황실 동쪽 화장실에 남녀가 구분된 장애인 화장실이 있습니다. 상황실과 서우봉 주차장의 화장실은 각각 약 9%, 18% 경사로를 지나야 하고, 주차장 쪽은 입구에 턱도 있습니다.
     sources: [survey-early, kto-access-2022, toilets-2025]
   parking:
     value: yes
@@ -43,8 +43,8 @@ features:
   rampOrLift:
     value: yes
     note:
-      en: The promenade and the toilets are reached by slopes and ramps. The side path along the foot of Seoubong narrows to 74 cm and ends in stairs.
-      ko: 산책로와 화장실은 경사로로 이어집니다. 서우봉 아래 해안 길은 폭이 74cm로 좁아지고 계단에서 끝납니다.
+      en: The promenade and the toilets are reached by slopes and ramps. The side path along the foot of Seoubong has a lip, narrows to 74 cm, turns rough and ends in stairs.
+      ko: 산책로와 화장실은 경사로로 이어집니다. 서우봉 아래 해안 길은 턱과 폭 74cm 구간, 거친 노면을 지나 계단에서 끝납니다.
     sources: [survey-early, kto-access-2022]
 support:
   visual:
@@ -83,8 +83,8 @@ facilities:
     accessible: true
     position: [33.542669, 126.670082]
     note:
-      en: The approach rises and falls at about 9%.
-      ko: 진입로에 약 9%의 오르막과 내리막이 있습니다.
+      en: The approach rises and falls at about 9%. The one cubicle surveyed is the women's.
+      ko: 진입로에 약 9%의 오르막과 내리막이 있습니다. 조사된 칸은 여성 전용입니다.
     source: survey-early
   - kind: toilet
     name: { en: Toilet inside the beach office, ko: 종합상황실 안 화장실 }

@@ -2,6 +2,9 @@ source: survey-2021
 file: 제주특별자치도_하모해수욕장_무장애여행위치정보.csv
 start: { en: Beach car park, ko: 하모해변 주차장 }
 end: { en: West breakwater lighthouse, ko: 서방파제 등대 }
+coverage:
+  en: The side trip to the lookout, with a pitch of about 19% and two steps, is left out. The line along the breakwater is approximate.
+  ko: 약 19% 경사와 계단 2칸이 있는 전망대 방면은 포함되지 않습니다. 방파제 구간의 선은 대략적인 것입니다.
 # The first lip's height, the cross slope, the rubber path and the way round the gravel are from the survey's written report.
 points:
   - { at: [33.210743, 126.263262], row: 2 }

@@ -11,6 +11,9 @@ phone: { number: 064-760-2772, source: kto-places-2026 }
 hours:
   source: kto-hours-2026
   always: true
+  note:
+    en: The shore is open for walks, but closed to bathing.
+    ko: 해수욕장은 폐장되었으며 산책은 할 수 있습니다.
 stepFree:
   extent: main
   note:
@@ -26,10 +29,10 @@ obstacle:
   sources: [survey-2021]
 features:
   toilet:
-    value: yes
+    value: partial
     note:
-      en: The ferry terminal on the route has accessible toilets; go round the gravel and 3 cm lip outside. The toilet at the beach itself is not usable.
-      ko: 경로에 있는 여객선 대합실에 장애인 화장실이 있으며, 앞의 자갈길과 3cm 턱은 돌아가는 편이 좋습니다. 해변의 화장실은 이용할 수 없습니다.
+      en: The beach's own toilet is not usable. The ferry terminal has accessible ones, about 520 m along the route and past its steepest part; go round the gravel and 3 cm lip outside.
+      ko: 해변의 화장실은 이용할 수 없습니다. 급경사 구간을 지나 520m쯤 가면 여객선 대합실에 장애인 화장실이 있으며, 앞의 자갈길과 3cm 턱은 돌아가는 편이 좋습니다.
     sources: [survey-2021]
   parking:
     value: no

@@ -63,6 +63,11 @@ support:
       en: The marine leisure centre has tactile paving at its door and stairs.
       ko: 해양관광레저센터의 출입구와 계단에 점자블록이 있습니다.
     sources: [kto-access-2022]
+  stroller:
+    note:
+      en: The Naedo-dong toilet, about 1 km west, has a baby seat but no changing table.
+      ko: 서쪽으로 약 1km 떨어진 내도동 공중화장실에 영유아 거치대가 있으나 기저귀 교환대는 없습니다.
+    sources: [survey-2021]
 dependsOnSound: false
 facilities:
   - kind: parking
@@ -99,16 +104,16 @@ facilities:
     name: { en: Marine leisure centre toilet, ko: 해양관광레저센터 화장실 }
     position: [33.497873, 126.453372]
     note:
-      en: Recorded as accessible in 2020, but the 2021 survey found the beach toilets unusable by wheelchair.
-      ko: 2020년에는 장애인 화장실로 기록되었으나, 2021년 조사는 해변 화장실을 휠체어로 쓸 수 없다고 했습니다.
+      en: Recorded as accessible in 2020, but the 2021 survey found the beach toilets unusable by wheelchair. The ramp up from the sand is about 19%.
+      ko: 2020년에는 장애인 화장실로 기록되었으나, 2021년 조사는 해변 화장실을 휠체어로 쓸 수 없다고 했습니다. 모래사장에서 올라가는 경사로는 약 19%입니다.
     source: survey-2020
   - kind: toilet
     name: { en: Toilet near the red lighthouse path, ko: 이호비치 화장실 }
     accessible: true
     position: [33.500050, 126.454877]
     note:
-      en: The ramp climbs at about 18% for 41 m. The other way down is about 31%.
-      ko: 약 18% 경사로를 41m 올라야 하며, 인도로 내려가는 다른 길은 약 31%입니다.
+      en: The approach is 90 cm wide, turns to matting and climbs at about 18% for 41 m. The other way down is about 31%.
+      ko: 폭 90cm 진입로가 매트 길로 바뀌고, 약 18% 경사로를 41m 올라야 합니다. 인도로 내려가는 다른 길은 약 31%입니다.
     source: survey-2020
   - kind: toilet
     name: { en: Toilet near Hyeonsa harbour, ko: 현사포구 근처 공중화장실 }

@@ -2,6 +2,9 @@ source: survey-2020
 file: 제주특별자치도_무장애여행정보_낙천의자공원.csv
 start: { en: Main entrance, ko: 주출입구 }
 end: { en: Main entrance, ko: 주출입구 }
+coverage:
+  en: The survey flags the main entrance and the café for steps, a slope or a poor surface, without saying which. It does not cover the viewing tower.
+  ko: 주출입구와 카페에는 계단·경사·노면 관련 주의 표시가 있으나 자세한 내용은 기록되지 않았습니다. 전망대는 조사에 포함되지 않았습니다.
 points:
   - { at: [33.327799, 126.225810], row: 2 }
   - { at: [33.327791, 126.226262], row: 3 }

@@ -21,8 +21,8 @@ obstacle:
   kind: steep
   avoidable: true
   note:
-    en: The matted path from the unpaved car park drops at up to about 21%, and the way to the drinking fountain is about 45%. Start from the car park across the road and keep to the promenade.
-    ko: 공터 주차장 쪽 야자 매트 길은 최대 약 21%, 음수대로 가는 길은 약 45%의 급경사입니다. 맞은편 주차장에서 출발해 산책로로만 이동하는 것이 좋습니다.
+    en: The matted path from the unpaved car park drops at up to about 21%, and the way to the drinking fountain is about 45%. Start from the car park across the road, and take care near the fountain.
+    ko: 공터 주차장 쪽 야자 매트 길은 최대 약 21%, 음수대로 가는 길은 약 45%의 급경사입니다. 맞은편 주차장에서 출발하고 음수대 부근에서는 조심해야 합니다.
   sources: [survey-2021]
 features:
   toilet:

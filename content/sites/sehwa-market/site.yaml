@@ -18,15 +18,15 @@ hours:
 stepFree:
   extent: main
   note:
-    en: The way into the market has no step. Watch for drainage channels between the stalls.
-    ko: 시장 진입로에 턱이 없습니다. 시장 안에서는 배수로를 조심해야 합니다.
+    en: The market is listed as having a way in with no step, but which entrance is not recorded. Watch for drainage channels between the stalls.
+    ko: 턱 없는 진입로가 있다고 안내되어 있으나 어느 입구인지는 확인되지 않았습니다. 시장 안에서는 배수로를 조심해야 합니다.
   sources: [kto-access-2022, visitjeju-2023]
 obstacle:
   kind: steep
   avoidable: false
   note:
-    en: The entrance on the harbour side has a ramp of about 25%.
-    ko: 포구 쪽 입구에 약 25%의 경사로가 있습니다.
+    en: The entrance on the harbour side has a ramp of about 25% and may have steps. Ring ahead to ask which entrance to use.
+    ko: 포구 쪽 입구에는 약 25%의 경사로가 있고 계단이 있을 수도 있습니다. 어느 입구가 좋은지 미리 전화로 확인하시기 바랍니다.
   sources: [survey-2020]
 features:
   toilet:
@@ -43,10 +43,11 @@ features:
     sources: [visitjeju-2023]
   rampOrLift:
     value: partial
+    conflict: true
     note:
-      en: There is no step on the way in, but the ramp at the harbour-side entrance is about 25%.
-      ko: 진입로에 턱은 없지만 포구 쪽 입구의 경사로가 약 25%로 가파릅니다.
-    sources: [survey-2020, kto-access-2022]
+      en: Listings from 2022 and 2023 give a way in with no step. The 2020 survey does not recommend the harbour-side entrance, where it records a ramp of about 25% and what may be steps.
+      ko: 2022년과 2023년 안내 자료에는 진입로에 턱이 없다고 되어 있습니다. 2020년 조사는 포구 쪽 입구에 약 25% 경사로와 계단으로 보이는 기록을 남기고 추천 코스에서 뺐습니다.
+    sources: [survey-2020, kto-access-2022, visitjeju-2023]
 dependsOnSound: false
 facilities:
   - kind: parking
@@ -66,6 +67,6 @@ facilities:
     name: { en: Toilet inside the market, ko: 시장 안 화장실 }
     position: [33.525890, 126.857817]
     note:
-      en: Open on market days only.
-      ko: 장날에만 엽니다.
+      en: Open on market days only. Flagged for steps, a slope or a poor surface, with no details.
+      ko: 장날에만 엽니다. 계단·경사·노면 관련 주의 표시가 있으나 자세한 내용은 없습니다.
     source: survey-2020

@@ -17,8 +17,8 @@ hours:
 stepFree:
   extent: main
   note:
-    en: The main entrance has no step, and the surveyed aisles lead from the public car park through the arcades.
-    ko: 주출입구에 턱이 없고, 공영주차장에서 아케이드 통로까지 단차 없이 이어집니다.
+    en: The main entrance has no step, and the way from the cars-only car park into the arcades has none either.
+    ko: 주출입구에 턱이 없고, 승용차 전용 공영주차장에서 아케이드 통로까지 단차 없이 이어집니다.
   sources: [kto-access-2022, survey-2020, visitjeju-2023]
 obstacle:
   kind: narrow

@@ -25,12 +25,6 @@ obstacle:
     ko: 소공원 입구는 좁은 판석과 잔디가 섞여 있습니다. 휠체어는 잔디 쪽으로 가는 편이 낫습니다.
   sources: [survey-2020]
 features:
-  toilet:
-    value: no
-    note:
-      en: The harbour toilet is not recorded as accessible. The recommended one is at the Jagunae harbour car park, about 5 km away.
-      ko: 포구의 화장실은 장애인 화장실로 확인되지 않았습니다. 약 5km 떨어진 자구내포구 주차장 화장실을 권합니다.
-    sources: [survey-2020]
   rampOrLift:
     value: partial
     note:
@@ -53,8 +47,8 @@ facilities:
     name: { en: Harbour toilet, ko: 신도포구 화장실 }
     position: [33.276398, 126.171058]
     note:
-      en: Not on the recommended wheelchair course.
-      ko: 휠체어 추천 코스에서 빠져 있습니다.
+      en: Not recorded as accessible. The surveyors recommend the toilet at the Jagunae harbour car park, about 5 km away.
+      ko: 장애인 화장실로 확인되지 않았습니다. 조사단은 약 5km 떨어진 자구내포구 주차장 화장실을 권합니다.
     source: survey-2020
   - kind: rest
     name: { en: Stone seats, ko: 돌 의자 쉼터 }

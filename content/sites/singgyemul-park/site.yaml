@@ -52,7 +52,7 @@ features:
 dependsOnSound: false
 facilities:
   - kind: parking
-    name: { en: Park car park, ko: 싱계물공원 주차장 }
+    name: { en: Singgyemul car park, ko: 싱계물공원 주차장 }
     position: [33.342907, 126.174232]
     source: survey-2020
   - kind: parking
@@ -63,4 +63,7 @@ facilities:
     name: { en: Entrance toilet, ko: 공원 입구 화장실 }
     accessible: true
     position: [33.342726, 126.174183]
+    note:
+      en: Surveyed as separate for men and women, but the city's 2025 list has an accessible cubicle in the women's only.
+      ko: 조사 당시에는 남녀가 구분되어 있었으나, 제주시의 2025년 자료에는 장애인용 칸이 여자 화장실에만 등록되어 있습니다.
     source: survey-early

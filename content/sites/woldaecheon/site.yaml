@@ -37,8 +37,8 @@ features:
   rampOrLift:
     value: partial
     note:
-      en: Ramps on Woldae Bridge link the two banks, but the water's edge is reached by stairs only.
-      ko: 월대교의 경사로로 양쪽 산책로를 오갈 수 있지만 물가로는 계단으로만 내려갑니다.
+      en: Ramps on Woldae Bridge link the two banks, but the water's edge is reached by stairs only. On the poetry walk, a drain can trap a wheel.
+      ko: 월대교의 경사로로 양쪽 산책로를 오갈 수 있지만 물가로는 계단으로만 내려갑니다. 시가 있는 산책로에서는 배수로에 바퀴가 빠질 수 있습니다.
     sources: [survey-2021]
   rentalWheelchair:
     value: no

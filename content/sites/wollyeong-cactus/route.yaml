@@ -2,6 +2,9 @@ source: survey-early
 file: 004-2.csv
 start: { en: Wollyeong harbour, ko: 월령포구 }
 end: { en: Traffic lights by the bus stop, ko: 버스 정류장 쪽 신호등 }
+coverage:
+  en: The boardwalk has short slopes of up to about 9% here and there, perhaps not only where they are marked. To avoid the ramp of about 21%, turn back before the boardwalk ends.
+  ko: 데크 길에는 표시된 곳 말고도 최대 약 9%의 짧은 경사가 곳곳에 있을 수 있습니다. 약 21% 경사로를 피하려면 데크 길이 끝나기 전에 되돌아옵니다.
 points:
   - { at: [33.378634, 126.216411], row: 2 }
   - { at: [33.378357, 126.216368] }
