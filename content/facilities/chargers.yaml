@@ -54,6 +54,10 @@
   hours:
     open:
       - { from: '09:00', to: '19:00' }
+    closed: { dates: ['01-01'], holidays: [seollalEve, seollal, seollalNext, chuseokEve, chuseok, chuseokNext] }
+    note:
+      en: The venue’s closed days, from the Korea Tourism Organization, are included.
+      ko: 한국관광공사 자료에 따른 시설 휴관일을 반영했습니다.
   source: chargers-2025
 - id: charger-007
   kind: charger
@@ -102,7 +106,10 @@
   hours:
     open:
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
-    closed: { holidays: [public] }
+    closed: { weekly: [mon], dates: ['01-01'], holidays: [seollal, chuseok, public], onHoliday: nextDay }
+    note:
+      en: The venue’s closed days, from the Korea Tourism Organization, are included.
+      ko: 한국관광공사 자료에 따른 시설 휴관일을 반영했습니다.
   source: chargers-2025
 - id: charger-012
   kind: charger
@@ -229,6 +236,10 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
+    closed: { weekly: [mon], dates: ['01-01'], holidays: [seollal, chuseok], onHoliday: nextDay }
+    note:
+      en: The venue’s closed days, from the Korea Tourism Organization, are included.
+      ko: 한국관광공사 자료에 따른 시설 휴관일을 반영했습니다.
   source: chargers-2025
 - id: charger-025
   kind: charger
@@ -481,6 +492,10 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
+    closed: { nth: [{week: 1, day: tue}], holidays: [seollal, chuseok] }
+    note:
+      en: The venue’s closed days, from the Korea Tourism Organization, are included.
+      ko: 한국관광공사 자료에 따른 시설 휴관일을 반영했습니다.
   source: chargers-2025
 - id: charger-051
   kind: charger
@@ -859,6 +874,10 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
+    closed: { nth: [{week: 2, day: mon}, {week: 4, day: mon}], dates: ['01-01'], holidays: [seollal, chuseok] }
+    note:
+      en: The venue’s closed days, from the Korea Tourism Organization, are included.
+      ko: 한국관광공사 자료에 따른 시설 휴관일을 반영했습니다.
   source: chargers-2025
 - id: charger-090
   kind: charger
@@ -935,6 +954,10 @@
   hours:
     open:
       - { from: '15:00', to: '23:00' }
+    closed: { weekly: [mon], dates: ['01-01'], holidays: [seollal, chuseok], onHoliday: nextDay }
+    note:
+      en: The venue’s closed days, from the Korea Tourism Organization, are included.
+      ko: 한국관광공사 자료에 따른 시설 휴관일을 반영했습니다.
   source: chargers-2025
 - id: charger-098
   kind: charger
@@ -1082,6 +1105,10 @@
   hours:
     open:
       - { from: '09:00', to: '19:00' }
+    closed: { weekly: [mon], dates: ['01-01'], holidays: [seollal, chuseok], onHoliday: nextDay }
+    note:
+      en: The venue’s closed days, from the Korea Tourism Organization, are included.
+      ko: 한국관광공사 자료에 따른 시설 휴관일을 반영했습니다.
   source: chargers-2025
 - id: charger-113
   kind: charger
@@ -1178,6 +1205,10 @@
   hours:
     open:
       - { from: '09:00', to: '18:30' }
+    closed: { nth: [{week: 3, day: mon}] }
+    note:
+      en: The venue’s closed days, from the Korea Tourism Organization, are included.
+      ko: 한국관광공사 자료에 따른 시설 휴관일을 반영했습니다.
   source: chargers-2025
 - id: charger-124
   kind: charger
@@ -1187,6 +1218,10 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
+    closed: { dates: ['01-01'], holidays: [seollalEve, seollal, seollalNext, chuseokEve, chuseok, chuseokNext] }
+    note:
+      en: The venue’s closed days, from the Korea Tourism Organization, are included.
+      ko: 한국관광공사 자료에 따른 시설 휴관일을 반영했습니다.
   source: chargers-2025
 - id: charger-125
   kind: charger
@@ -1413,6 +1448,10 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
+    closed: { weekly: [mon], dates: ['01-01'], holidays: [seollalEve, seollal, seollalNext, chuseokEve, chuseok, chuseokNext], onHoliday: nextDay }
+    note:
+      en: The venue’s closed days, from the Korea Tourism Organization, are included.
+      ko: 한국관광공사 자료에 따른 시설 휴관일을 반영했습니다.
   source: chargers-2025
 - id: charger-149
   kind: charger
@@ -1432,6 +1471,10 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
+    closed: { weekly: [mon], dates: ['01-01'], holidays: [seollalEve, seollal, seollalNext, chuseokEve, chuseok, chuseokNext], onHoliday: nextDay }
+    note:
+      en: The venue’s closed days, from the Korea Tourism Organization, are included.
+      ko: 한국관광공사 자료에 따른 시설 휴관일을 반영했습니다.
   source: chargers-2025
 - id: charger-151
   kind: charger

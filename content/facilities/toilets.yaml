@@ -1,6 +1,7 @@
 # Public toilets with an accessible toilet bowl. The source covers Jeju City, the island's northern half, and no more.
 # An id carries the source's own number. Toilets that share a place and hours are one entry, and those that the source
-# puts in the wrong place are left out. The English names are model-written.
+# puts in the wrong place are left out, as are those on the Chuja Islands. Where a field survey disagrees that a toilet
+# is accessible, `accessible` is left out and the note gives both. The English names are model-written.
 
 - id: toilet-0001
   kind: toilet
@@ -215,8 +216,10 @@
 - id: toilet-0049
   kind: toilet
   name: { en: Jeju Museum of Contemporary Art grounds, ko: 제주현대미술관 야외 }
-  accessible: true
   position: [33.33857, 126.266]
+  note:
+    en: The city lists it as accessible, but a 2020 field survey found a 7 cm lip at the entrance and the accessible cubicle out of order.
+    ko: 제주시 자료에는 장애인 화장실로 되어 있으나, 2020년 현장 조사에서는 입구에 7cm 턱이 있고 장애인용 칸이 고장 나 있었습니다.
   hours:
     always: true
   source: toilets-2025
@@ -1055,6 +1058,9 @@
   name: { en: 'Gwakji Beach, west side', ko: 곽지해수욕장 서쪽 }
   accessible: true
   position: [33.45078, 126.30554]
+  note:
+    en: Mapped at the beach’s address. The toilet itself is on the west side.
+    ko: 지도에는 해수욕장 주소 위치로 표시됩니다. 화장실은 해변 서쪽에 있습니다.
   hours:
     always: true
   source: toilets-2025
@@ -1176,7 +1182,9 @@
   name: { en: Hamdeok Beach campsite, ko: 함덕 서우봉해변 야영장 }
   accessible: true
   position: [33.54433, 126.67404]
-  note: { en: An accessible toilet is listed in the women’s only., ko: 장애인용 변기는 여자 화장실에만 등록되어 있습니다. }
+  note:
+    en: The city lists an accessible toilet in the women’s only. A field survey found a unisex one here, with a lip and a ramp of about 18%.
+    ko: 제주시 자료에는 장애인용 변기가 여자 화장실에만 등록되어 있습니다. 현장 조사에서는 남녀 공용이었고 입구에 턱과 약 18% 경사로가 있었습니다.
   hours:
     always: true
   source: toilets-2025
@@ -1185,7 +1193,9 @@
   name: { en: Hamdeok Beach office, ko: 함덕 서우봉해변 관리사무소 }
   accessible: true
   position: [33.54248, 126.67003]
-  note: { en: An accessible toilet is listed in the women’s only., ko: 장애인용 변기는 여자 화장실에만 등록되어 있습니다. }
+  note:
+    en: The city lists an accessible toilet in the women’s only. A field survey found a unisex one.
+    ko: 제주시 자료에는 장애인용 변기가 여자 화장실에만 등록되어 있습니다. 현장 조사에서는 남녀 공용이었습니다.
   hours:
     always: true
   source: toilets-2025
@@ -1265,10 +1275,12 @@
   source: toilets-2025
 - id: toilet-0270
   kind: toilet
-  name: { en: 'Singyemul, Sinchang', ko: 신창 싱계물 }
+  name: { en: 'Singgyemul, Sinchang', ko: 신창 싱계물 }
   accessible: true
   position: [33.34281, 126.17446]
-  note: { en: An accessible toilet is listed in the women’s only., ko: 장애인용 변기는 여자 화장실에만 등록되어 있습니다. }
+  note:
+    en: The city lists an accessible toilet in the women’s only. A field survey found one each for men and women.
+    ko: 제주시 자료에는 장애인용 변기가 여자 화장실에만 등록되어 있습니다. 현장 조사에서는 남녀용이 따로 있었습니다.
   hours:
     always: true
   source: toilets-2025
@@ -1558,11 +1570,10 @@
 - id: toilet-0356
   kind: toilet
   name: { en: Iho Tewoo Beach control room, ko: 이호테우해변 상황실 }
-  accessible: true
   position: [33.49746, 126.45406]
   note:
-    en: An accessible toilet is listed in the women’s only. On 1F.
-    ko: 장애인용 변기는 여자 화장실에만 등록되어 있습니다. 1층에 있습니다.
+    en: The city lists an accessible toilet in the women’s on 1F, but a 2021 field survey found the beach toilets unusable by wheelchair.
+    ko: 제주시 자료에는 1층 여자 화장실에 장애인용 변기가 있으나, 2021년 현장 조사는 해변 화장실을 휠체어로 쓸 수 없다고 했습니다.
   hours:
     always: true
   source: toilets-2025
@@ -1602,8 +1613,10 @@
 - id: toilet-0363
   kind: toilet
   name: { en: Hyeonsa village, ko: 현사마을 }
-  accessible: true
   position: [33.49812, 126.4495]
+  note:
+    en: The city lists it as accessible. A 2021 field survey found a lip and a 20 cm step at a public toilet about 70 m from this point, which may be the same one.
+    ko: 제주시 자료에는 장애인 화장실로 되어 있습니다. 2021년 현장 조사에서는 약 70m 떨어진 공중화장실에 문턱과 20cm 턱이 있었으며, 같은 곳일 수 있습니다.
   hours:
     always: true
   source: toilets-2025
