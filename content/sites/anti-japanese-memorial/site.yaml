@@ -34,20 +34,20 @@ features:
   toilet:
     value: yes
     note:
-      en: Unisex accessible toilets are in the hall and near the main car park. Separate men's and women's ones are by the west car park.
-      ko: 기념관 안과 주차장 근처에 남녀 공용 장애인 화장실이 있습니다. 서쪽 주차장 옆에는 남녀가 구분된 곳이 있습니다.
+      en: Use the unisex one beside the main car park, which has a 93 cm door. The one in the hall is too cramped to use easily, and the one by the west car park has a 28 m ramp of about 11%.
+      ko: 문 폭이 93cm인 기념관 주차장 옆 남녀 공용 장애인 화장실이 가장 편합니다. 기념관 안은 비좁아 쓰기 어렵고, 서쪽 주차장 옆은 약 11% 경사로 28m를 지나야 합니다.
     sources: [survey-early, kto-access-2022, roadview-2022]
   parking:
     value: yes
     note:
-      en: The accessible bays are about 80 m from the hall. Watch for 1–2 cm lips round the drains on the way.
-      ko: 장애인 주차구역에서 기념관까지 약 80m입니다. 가는 길의 빗물 배수구 주변에 1~2cm 턱이 있습니다.
+      en: The main, east car park has two accessible bays, about 80 m from the hall. Watch for 1–2 cm lips round the drains on the way.
+      ko: 동쪽 기념관 주차장에 장애인 주차구역 2면이 있고 기념관까지 약 80m입니다. 가는 길의 빗물 배수구 주변에 1~2cm 턱이 있습니다.
     sources: [survey-early, kto-access-2022, roadview-2022]
   rampOrLift:
     value: yes
     note:
-      en: The entrance is ramped, and the lift is left of the ground-floor film room. Each gallery doorway has a 2 cm lip.
-      ko: 입구에 경사로가 있고 승강기는 1층 영상실 왼쪽에 있습니다. 전시실 입구마다 2cm 턱이 있습니다.
+      en: The entrance is ramped, and a small lift, left of the ground-floor film room, takes one wheelchair. Each gallery doorway has a 2 cm lip.
+      ko: 입구에 경사로가 있고, 1층 영상실 왼쪽의 작은 승강기에는 휠체어 한 대가 들어갑니다. 전시실 입구마다 2cm 턱이 있습니다.
     sources: [survey-early, kto-access-2022]
   rentalWheelchair:
     value: partial
@@ -59,8 +59,8 @@ features:
 support:
   visual:
     note:
-      en: Good tactile paving runs from outside the hall to the ground-floor lobby.
-      ko: 전시관 바깥에서 1층 로비까지 점자블록이 잘 이어져 있습니다.
+      en: Good tactile paving runs from outside the hall to the ground-floor lobby, but not into the galleries.
+      ko: 건물 바깥에서 1층 로비까지 점자블록이 잘 이어지지만 전시실 안에는 없습니다.
     sources: [survey-early]
   stroller:
     note:
@@ -88,16 +88,19 @@ facilities:
     source: survey-early
   - kind: toilet
     name: { en: Toilet in the hall, ko: 기념관 내부 화장실 }
-    accessible: true
+    accessible: false
     position: [33.541491, 126.642865]
     note:
-      en: Unisex.
-      ko: 남녀 공용입니다.
+      en: Its accessible cubicle is too cramped to use easily.
+      ko: 장애인용 칸이 비좁아 쓰기 어렵습니다.
     source: survey-early
   - kind: toilet
     name: { en: West car park toilets, ko: 서쪽 주차장 화장실 }
     accessible: true
     position: [33.540226, 126.64075]
+    note:
+      en: Reached by a 28 m ramp of about 11%. The door is 82 cm wide.
+      ko: 약 11% 경사로 28m를 지나며 문 폭은 82cm입니다.
     source: survey-early
   - kind: lift
     name: { en: Hall lift, ko: 기념관 승강기 }

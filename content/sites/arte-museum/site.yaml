@@ -17,46 +17,46 @@ hours:
 stepFree:
   extent: main
   note:
-    en: A ramp leads to the ticket office and the whole way round inside is level. Only the Star room restricts entry, because of its glass floor.
-    ko: 매표소까지 경사로가 이어지고 실내 관람로는 모두 평평합니다. 유리 바닥인 STAR 전시 공간만 안전상 출입이 제한됩니다.
+    en: A ramp leads to the ticket office and the way round inside is level. Go slowly, because the rooms are dark and have mirrored walls.
+    ko: 매표소까지 경사로가 이어지고 실내 관람로는 평평합니다. 전시 공간이 어둡고 거울 벽이 있으니 천천히 이동해야 합니다.
   sources: [survey-early, kto-access-2022]
 obstacle:
   kind: surface
   avoidable: true
   note:
-    en: Entry to the Star room is restricted for safety, because its floor is glass.
-    ko: STAR 전시 공간은 바닥이 유리여서 안전상 출입이 제한됩니다.
+    en: Wheelchairs and pushchairs may not enter the Star room, which has a mirrored floor.
+    ko: STAR 전시실은 바닥이 거울이어서 휠체어와 유아차가 들어갈 수 없습니다.
   sources: [survey-early]
 features:
   toilet:
     value: yes
     note:
-      en: Separate men's and women's accessible toilets are by the nursing room.
-      ko: 수유실이 있는 화장실에 남녀가 구분된 장애인 화장실이 있습니다.
+      en: Separate men's and women's accessible toilets are along the passage beside the Wormhole room. The door is 105 cm wide, and there is a short downward slope on the way in.
+      ko: 웜홀 전시실 옆 통로에 남녀가 구분된 장애인 화장실이 있습니다. 문 폭은 105cm이고 입구 앞에 짧은 내리막이 있습니다.
     sources: [survey-early, kto-access-2022]
   parking:
     value: yes
     note:
-      en: The accessible bays are in front of the entrance that leads straight to the ticket office.
-      ko: 매표소로 바로 이어지는 입구 앞에 장애인 주차구역이 있습니다.
+      en: Two accessible bays are right by the entrance ramp.
+      ko: 입구 경사로 바로 앞에 장애인 주차구역 2면이 있습니다.
     sources: [survey-early, kto-access-2022]
   rampOrLift:
     value: yes
     note:
-      en: A ramp about 23 m long leads to the ticket office. The door is manual and has no step.
-      ko: 매표소까지 약 23m의 경사로가 있습니다. 출입문은 턱이 없는 수동문입니다.
+      en: A 23 m ramp of about 5–9% leads to the ticket office. The door is manual and has no step.
+      ko: 매표소까지 약 5~9% 경사로가 23m 이어집니다. 출입문은 턱이 없는 수동문입니다.
     sources: [survey-early, kto-access-2022]
   rentalWheelchair:
     value: yes
     note:
-      en: Wheelchairs can be borrowed.
-      ko: 휠체어를 빌릴 수 있습니다.
-    sources: [kto-access-2022]
+      en: Two manual wheelchairs are kept in front of the ticket office.
+      ko: 매표소 앞에서 수동 휠체어 2대를 빌려줍니다.
+    sources: [survey-early, kto-access-2022]
 support:
   visual:
     note:
-      en: Tactile paving runs from the car park to the entrance but not inside. Staff are on hand to guide you.
-      ko: 점자블록은 주차장에서 주출입구까지만 있습니다. 안내 직원이 있습니다.
+      en: Tactile paving stops at the entrance, and the dark, mirrored rooms can be disorienting. Staff are on hand to guide you.
+      ko: 점자블록은 주출입구에서 끝나며, 실내는 어둡고 거울이 많아 방향을 잃기 쉽습니다. 안내 직원이 있습니다.
     sources: [survey-early, kto-access-2022]
   stroller:
     note:
@@ -72,9 +72,12 @@ facilities:
   - kind: info
     name: { en: Ticket office, ko: 매표소 }
     position: [33.396198, 126.344792]
+    note:
+      en: The counter has no knee space.
+      ko: 창구 아래에 무릎 공간이 없습니다.
     source: survey-early
   - kind: toilet
-    name: { en: Toilets by the nursing room, ko: 수유실 옆 화장실 }
+    name: { en: Toilets by the Wormhole room, ko: 웜홀 전시실 옆 화장실 }
     accessible: true
     position: [33.396819, 126.344712]
     source: survey-early

@@ -1,16 +1,12 @@
 source: survey-early
 file: 제주특별자치도_무장애여행정보_빛의벙커.csv
 start: { en: Bunker car park, ko: 빛의 벙커 주차장 }
-end: { en: Bunker car park, ko: 빛의 벙커 주차장 }
+end: { en: Bunker entrance, ko: 빛의 벙커 입구 }
 coverage:
-  en: The way through the bunker, from entrance to exit, is drawn as a straight line.
-  ko: 벙커 입구에서 출구까지의 실내 구간은 직선으로 표시했습니다.
+  en: The route ends at the entrance; the exit is at the other end of the bunker. The optional café on the way back has ten steps or a 15 m ramp of about 12%.
+  ko: 벙커 입구까지의 경로이며 출구는 반대쪽에 있습니다. 돌아오는 길에 카페에 들르려면 계단 10개나 약 12% 경사로 15m를 지나야 합니다.
 points:
-  - { at: [33.440218, 126.899036], row: 4 }
+  # The close-laid flagstones are from Jeju Province's written survey report.
+  - { at: [33.440218, 126.899036], row: 4, surface: flagstone }
   - { at: [33.439601, 126.898822], row: 5 }
-  - { at: [33.439584, 126.899288], row: 6, surface: indoor }
-  - { at: [33.440285, 126.899615], row: 7, surface: unknown }
-  - { at: [33.439935, 126.899384], row: 8 }
-  - { at: [33.439989, 126.89917], row: 9, slope: { reported: sloped, untilRow: 10 } }
-  - { at: [33.439922, 126.899325], row: 10 }
-  - { at: [33.440218, 126.899036], row: 11 }
+  - { at: [33.439584, 126.899288], row: 6 }

@@ -17,8 +17,8 @@ hours:
 stepFree:
   extent: main
   note:
-    en: A ramp leads to the exhibition building, and a lift links its two floors.
-    ko: 경사로로 전시관에 들어가고, 1층과 2층은 승강기로 오갑니다.
+    en: A ramp leads to the exhibition building, and a lift links its two floors. The self-service ticket office has a 10 cm lip.
+    ko: 경사로로 전시관에 들어가고, 1층과 2층은 승강기로 오갑니다. 무인 매표소에는 10cm 턱이 있습니다.
   sources: [survey-early, kto-access-2022]
 obstacle:
   kind: steep
@@ -31,9 +31,9 @@ features:
   toilet:
     value: yes
     note:
-      en: The museum has an accessible toilet.
-      ko: 박물관에 장애인 화장실이 있습니다.
-    sources: [kto-access-2022, visitjeju-2023]
+      en: Separate men's and women's accessible toilets, with 80 cm doors, are beside the ground-floor cinema.
+      ko: 1층 영상관 옆에 남녀가 구분된 장애인 화장실이 있고 문 폭은 80cm입니다.
+    sources: [survey-early, kto-access-2022, visitjeju-2023]
   parking:
     value: yes
     note:
@@ -43,15 +43,21 @@ features:
   rampOrLift:
     value: yes
     note:
-      en: The approach ramp reaches about 18%, and a lift serves both floors. The Marado viewpoint outside has seven steps.
-      ko: 진입 경사로는 최대 약 18%이고 승강기가 1층과 2층을 잇습니다. 야외 마라도 전망대에는 계단 7개가 있습니다.
+      en: The approach ramp reaches about 18%, and a lift serves both floors. Outside, the camellia garden has a 10 cm lip and the Marado viewpoint seven steps.
+      ko: 진입 경사로는 최대 약 18%이고 승강기가 1층과 2층을 잇습니다. 야외 동백정원에는 10cm 턱이, 마라도 전망대에는 계단 7개가 있습니다.
     sources: [survey-early, kto-access-2022]
   rentalWheelchair:
     value: yes
     note:
-      en: Manual wheelchairs can be borrowed.
-      ko: 수동 휠체어를 빌릴 수 있습니다.
-    sources: [kto-access-2022, visitjeju-2023]
+      en: The ground-floor lobby has two manual wheelchairs to lend.
+      ko: 1층 로비에서 수동 휠체어 2대를 빌려줍니다.
+    sources: [survey-early, kto-access-2022, visitjeju-2023]
+support:
+  stroller:
+    note:
+      en: The ground-floor lobby lends twelve children's push cars.
+      ko: 1층 로비에서 유아용 푸시카 12대를 빌려줍니다.
+    sources: [survey-early]
 dependsOnSound: false
 facilities:
   - kind: parking
@@ -65,7 +71,11 @@ facilities:
     source: survey-early
   - kind: info
     name: { en: Ticket office, ko: 매표소 }
+    accessible: false
     position: [33.28279, 126.349669]
+    note:
+      en: Ticket machines only, past a 10 cm lip.
+      ko: 무인 발권기만 있고 입구에 10cm 턱이 있습니다.
     source: survey-early
   - kind: toilet
     name: { en: Accessible toilet, ko: 장애인 화장실 }

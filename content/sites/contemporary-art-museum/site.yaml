@@ -13,7 +13,8 @@ phone: { number: 064-710-7801, source: kto-places-2026 }
 hours:
   source: kto-hours-2026
   open:
-    - { from: '09:00', to: '18:00' }
+    # The last ticket time is from kto-places-2026.
+    - { from: '09:00', to: '18:00', lastEntry: '17:30' }
   closed:
     weekly: [mon]
     dates: ['01-01']
@@ -22,8 +23,8 @@ hours:
 stepFree:
   extent: main
   note:
-    en: A paved path and a ramp lead from the car park to the main building, which has a lift. The sculpture park has gravel, steep slopes and stairs.
-    ko: 주차장에서 포장길과 경사로를 지나 본관에 닿고, 안에는 엘리베이터가 있습니다. 조각공원 쪽에는 자갈길과 급경사, 계단이 있습니다.
+    en: A paved path and a ramp lead from the car park to the main building, which has a lift. The grounds beyond have gravel, steep slopes and stairs.
+    ko: 주차장에서 포장길과 경사로를 지나 본관에 닿고, 안에는 엘리베이터가 있습니다. 그 너머 야외에는 자갈길과 급경사, 계단이 있습니다.
   sources: [survey-2020, kto-access-2022]
 obstacle:
   kind: surface
@@ -91,8 +92,8 @@ facilities:
     accessible: false
     position: [33.338561, 126.265957]
     note:
-      en: A 7 cm lip makes it hard to enter, and its accessible cubicle was out of order in 2020.
-      ko: 7cm 턱이 있어 들어가기 어렵고, 2020년에는 장애인용 칸이 고장 나 있었습니다.
+      en: In 2020 a 7 cm lip made it hard to enter and its accessible cubicle was out of order. The city's 2025 list counts two accessible cubicles here.
+      ko: 2020년에는 7cm 턱 때문에 들어가기 어려웠고 장애인용 칸도 고장 나 있었습니다. 2025년 제주시 자료에는 장애인용 칸이 2개로 나옵니다.
     source: survey-2020
   - kind: rest
     name: { en: Pavilion, ko: 정자 }

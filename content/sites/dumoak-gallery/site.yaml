@@ -23,23 +23,23 @@ hours:
 stepFree:
   extent: main
   note:
-    en: An earth path and a ramp lead to the gallery. The surveyors found it manageable at a slow pace, but expect to need a companion at the lips.
-    ko: 흙길과 경사로를 지나 전시관에 들어갑니다. 천천히 다니면 관람할 수 있지만 턱에서는 동행의 도움이 필요할 것으로 조사되었습니다.
+    en: An earth path and a ramp lead to the gallery. The surveyors found it manageable at a slow pace, but a manual wheelchair needs a companion at the gate rails and ramps.
+    ko: 흙길과 경사로를 지나 전시관에 들어갑니다. 천천히 다니면 관람할 수 있지만, 수동 휠체어는 철문 레일과 경사로에서 도움을 받아야 한다고 조사되었습니다.
   sources: [survey-early]
 obstacle:
   kind: lip
   avoidable: false
   note:
-    en: There are three lips of 4–5 cm on the way in, and one of 7 cm at the back door.
-    ko: 들어가는 길에 4~5cm 턱이 세 곳 있고, 후문에는 7cm 턱이 있습니다.
+    en: There are gate rails and three lips of 4–5 cm on the way in. The film room has a 5 cm lip, the Dumoak hall 3 cm and the back door 7 cm.
+    ko: 들어가는 길에 철문 레일과 4~5cm 턱 세 곳이 있습니다. 영상실에는 5cm, 두모악관에는 3cm, 후문에는 7cm 턱이 있습니다.
   sources: [survey-early]
 features:
   toilet:
-    value: yes
+    value: partial
     note:
-      en: There is an accessible toilet; ask staff which one it is. The toilet left of the ticket office has a 9 m ramp of about 16%.
-      ko: 장애인 화장실이 있으며 위치는 직원에게 문의하시기 바랍니다. 매표소 왼쪽 화장실에는 약 16% 경사로가 9m 있습니다.
-    sources: [kto-access-2022, roadview-2022, visitjeju-2023, survey-early]
+      en: The unisex accessible toilet is outside, left of the entrance, up a 9 m ramp of about 16% where a manual wheelchair needs help. The way in is 78 cm wide, with under 30 cm on either side of the pan.
+      ko: 남녀 공용 장애인 화장실은 입구 왼쪽 바깥에 있으며, 약 16% 오르막 9m를 지나야 해 수동 휠체어는 도움이 필요합니다. 입구 폭은 78cm이고 변기 양옆 공간은 각각 30cm가 안 됩니다.
+    sources: [survey-early, kto-access-2022, roadview-2022, visitjeju-2023]
   parking:
     value: yes
     note:
@@ -56,9 +56,9 @@ features:
     value: partial
     conflict: true
     note:
-      en: Visit Jeju says manual wheelchairs are lent; the province's road view says they are not. Ring ahead.
-      ko: 비짓제주에는 수동 휠체어를 빌려준다고, 제주도 로드뷰에는 대여가 없다고 나옵니다. 미리 전화로 확인하시기 바랍니다.
-    sources: [visitjeju-2023, roadview-2022]
+      en: Visit Jeju says manual wheelchairs are lent; the field survey and the province's road view say they are not. Ring ahead.
+      ko: 비짓제주에는 수동 휠체어를 빌려준다고, 현장 조사와 제주도 로드뷰에는 대여가 없다고 나옵니다. 미리 전화로 확인하시기 바랍니다.
+    sources: [visitjeju-2023, survey-early, roadview-2022]
   restArea:
     value: partial
     note:
@@ -78,19 +78,16 @@ facilities:
     source: survey-early
   - kind: toilet
     name: { en: Toilet left of the ticket office, ko: 매표소 왼쪽 화장실 }
+    accessible: true
     position: [33.371697, 126.854216]
     note:
-      en: Reached by a 9 m ramp of about 16%.
-      ko: 약 16% 경사로 9m를 지나야 합니다.
+      en: Unisex and tight, with a 78 cm way in. A manual wheelchair needs help on its 9 m ramp of about 16%.
+      ko: 남녀 공용이며 입구 폭이 78cm이고 안이 좁습니다. 약 16% 경사로 9m에서 수동 휠체어는 도움이 필요합니다.
     source: survey-early
   - kind: toilet
     name: { en: Rear toilet, ko: 뒤쪽 화장실 }
     position: [33.371751, 126.853988]
     source: survey-early
-  - kind: toilet
-    name: { en: Accessible toilet, ko: 장애인 화장실 }
-    accessible: true
-    source: kto-access-2022
   - kind: rest
     name: { en: Tea house, ko: 무인 찻집 }
     position: [33.371934, 126.854043]

@@ -20,8 +20,8 @@ hours:
     holidays: [seollal, chuseok]
     onHoliday: nextDay
   note:
-    en: Also closed while the collection is fumigated.
-    ko: 훈증 소독 기간에도 휴관합니다.
+    en: Also closed while the collection is fumigated. It may close on the day after Seollal and Chuseok too.
+    ko: 훈증 소독 기간에도 휴관합니다. 설날과 추석 다음 날에도 휴관할 수 있습니다.
 stepFree:
   extent: main
   note:

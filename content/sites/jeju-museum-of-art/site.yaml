@@ -49,21 +49,21 @@ features:
   rampOrLift:
     value: yes
     note:
-      en: The entrance has no lip, and the floors inside are level.
-      ko: 입구에 턱이 없고 실내 바닥에도 단차가 없습니다.
-    sources: [kto-access-2022]
+      en: The entrance has no lip, the floors inside are level, and there is a lift.
+      ko: 입구에 턱이 없고 실내 바닥에도 단차가 없으며, 엘리베이터가 있습니다.
+    sources: [kto-access-2022, visitjeju-2023]
   rentalWheelchair:
     value: partial
     conflict: true
     note:
-      en: The tourism listing has two free wheelchairs at the information desk; the province's road view says there are none. Ring ahead.
-      ko: 한국관광공사 자료에는 안내데스크에서 2대를 무료로 빌려준다고, 제주도 로드뷰에는 대여가 없다고 나옵니다. 미리 전화로 확인하시기 바랍니다.
-    sources: [kto-access-2022, roadview-2022]
+      en: Tourism listings say wheelchairs are lent, with two free at the information desk; the province's road view says there are none. Ring ahead.
+      ko: 관광 안내 자료에는 안내데스크에서 2대를 무료로 빌려준다고, 제주도 로드뷰에는 대여가 없다고 나옵니다. 미리 전화로 확인하시기 바랍니다.
+    sources: [kto-access-2022, visitjeju-2023, roadview-2022]
   restArea:
     value: yes
     note:
-      en: There are three resting places in the rear garden, and one at the front where smoking is allowed.
-      ko: 뒤뜰에 쉼터 세 곳이 있고, 앞쪽에는 흡연이 가능한 쉼터가 한 곳 있습니다.
+      en: There is a resting place at the front, where smoking is allowed. Three more are in the rear garden, which has stairs, gravel and uneven paving in places.
+      ko: 앞쪽에 흡연이 가능한 쉼터가 한 곳 있습니다. 뒤뜰에도 세 곳이 있지만, 뒤뜰 일부에는 계단과 자갈길, 고르지 않은 블록 길이 있습니다.
     sources: [survey-2020]
 support:
   visual:

@@ -17,8 +17,8 @@ hours:
 stepFree:
   extent: part
   note:
-    en: The surveyors' route reaches the church, the hall and the garden without steps. Access to the upstairs exhibition and the roof is not known.
-    ko: 조사된 추천 경로로 성당과 기념관, 정원까지 계단 없이 갈 수 있습니다. 2층 전시실과 옥상의 접근성은 확인되지 않았습니다.
+    en: No steps are recorded on the surveyors' recommended route past the church, the hall and the garden. Access to the upstairs exhibition and the roof is not known.
+    ko: 성당과 기념관, 정원을 지나는 추천 경로에는 조사된 계단이 없습니다. 2층 전시실과 옥상의 접근성은 확인되지 않았습니다.
   sources: [survey-2020]
 obstacle:
   kind: steep

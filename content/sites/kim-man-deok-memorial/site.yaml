@@ -36,14 +36,14 @@ features:
   toilet:
     value: yes
     note:
-      en: There are accessible toilets on the ground floor and level 2, with separate ones for men and women.
-      ko: 1층과 2층에 장애인 화장실이 있고 남녀가 구분되어 있습니다.
+      en: Use the men's and women's accessible toilets on the ground floor, with 87 cm doors. The tourism listing has one on level 2 too, but the surveyors found only the sign there.
+      ko: 1층에 남녀가 구분된 장애인 화장실이 있고 문 폭은 87cm입니다. 한국관광공사 자료에는 2층에도 있다고 나오지만, 현장 조사 때는 표지만 붙어 있었습니다.
     sources: [survey-early, kto-access-2022, roadview-2022]
   parking:
     value: yes
     note:
-      en: The single accessible bay is on the north side; go round from there to the front door. Other cars use the Sanjitmul public car park.
-      ko: 장애인 주차구역은 건물 북쪽 1면뿐이며, 주차한 뒤 정문으로 돌아와야 합니다. 일반 차량은 산짓물 공영주차장을 이용합니다.
+      en: The single accessible bay is on the north side, with no footway; go round from there to the front door. Other cars use the Sanjitmul public car park.
+      ko: 장애인 주차구역은 건물 북쪽 1면뿐이고 보행로가 따로 없으며, 주차한 뒤 정문으로 돌아와야 합니다. 일반 차량은 산짓물 공영주차장을 이용합니다.
     sources: [survey-early, kto-access-2022, roadview-2022]
   rampOrLift:
     value: yes
@@ -67,9 +67,9 @@ features:
 support:
   stroller:
     note:
-      en: There is a nursing room. The field survey found two pushchairs to borrow, but a newer listing says there are none.
-      ko: 수유실이 있습니다. 유아차는 현장 조사 때 2대가 있었지만 최근 자료에는 없다고 나옵니다.
-    sources: [roadview-2022, survey-early, kto-places-2026]
+      en: There is a nursing room. The field survey and a 2022 listing have pushchairs to borrow, but a newer listing says there are none.
+      ko: 수유실이 있습니다. 유아차는 현장 조사와 2022년 자료에는 대여가 된다고, 최근 자료에는 없다고 나옵니다.
+    sources: [roadview-2022, survey-early, kto-access-2022, kto-places-2026]
 dependsOnSound: false
 facilities:
   - kind: parking

@@ -26,15 +26,15 @@ hours:
 stepFree:
   extent: main
   note:
-    en: The main approach reaches the gallery building without steps. Avoid the side path to the studio, which has a 10 cm lip and stairs.
-    ko: 주 진입로로 가면 본관까지 계단이 없습니다. 다목적 스튜디오 쪽 샛길에는 10cm 턱과 계단이 있습니다.
+    en: The main approach has no steps, but crosses open grass blocks, a 2 cm lip and 20 m of flagstones. Avoid the side path to the studio, which has a 10 cm lip and stairs.
+    ko: 주 진입로에는 계단이 없지만 잔디 블록과 2cm 턱, 판석 길 20m를 지납니다. 다목적 스튜디오 쪽 샛길에는 10cm 턱과 계단이 있습니다.
   sources: [kto-access-2022, survey-2020]
 obstacle:
-  kind: surface
-  avoidable: false
+  kind: steep
+  avoidable: true
   note:
-    en: The car parks are laid with open grass blocks, with a 2 cm lip. About 20 m of flagstones follow.
-    ko: 주차장 바닥은 구멍 뚫린 잔디 블록이고 2cm 턱이 있습니다. 이어서 판석 길이 약 20m 나옵니다.
+    en: Past the main door, the fountain ramp is about 14% for 45 m, and the ramp down from the roof about 11% for 57 m.
+    ko: 본관 입구를 지나 나오는 분수 경사로는 약 14%로 45m, 옥상에서 내려오는 경사로는 약 11%로 57m 이어집니다.
   sources: [survey-2020]
 features:
   toilet:
@@ -100,6 +100,6 @@ facilities:
     accessible: true
     position: [33.338751, 126.269577]
     note:
-      en: The flagstones on the way are pitted, so a manual wheelchair needs a helper.
-      ko: 가는 길의 판석이 패여 있어 수동 휠체어는 도움이 필요합니다.
+      en: The way there has a lip and pitted flagstones, so a manual wheelchair needs a helper.
+      ko: 가는 길에 턱이 있고 판석이 패여 있어 수동 휠체어는 도움이 필요합니다.
     source: survey-2020

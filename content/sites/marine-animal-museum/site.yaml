@@ -26,15 +26,15 @@ obstacle:
   kind: surface
   avoidable: true
   note:
-    en: The outdoor walk is sand and earth. You do not need it to see the exhibition.
-    ko: 야외 산책로는 모랫길과 흙길입니다. 전시만 본다면 지나지 않아도 됩니다.
+    en: The optional outdoor walk is earth, sand and gravel, though the surveyors found it firm enough for a wheelchair.
+    ko: 따로 도는 야외 산책로는 흙과 모래, 자갈이 섞인 길입니다. 다만 바닥이 단단해 휠체어로 다닐 만하다고 조사되었습니다.
   sources: [survey-early]
 features:
   toilet:
     value: yes
     note:
-      en: The accessible toilet is inside the main building.
-      ko: 본관 안에 장애인 화장실이 있습니다.
+      en: Separate men's and women's accessible toilets are inside, behind the ticket office.
+      ko: 본관 매표소 뒤쪽에 남녀가 구분된 장애인 화장실이 있습니다.
     sources: [survey-early, kto-access-2022, visitjeju-2023]
   parking:
     value: yes
@@ -57,9 +57,9 @@ features:
 support:
   visual:
     note:
-      en: The entrance has tactile paving, and staff are on hand to guide you.
-      ko: 주출입구에 점자블록이 있고 안내 직원이 있습니다.
-    sources: [kto-access-2022]
+      en: The entrance has tactile paving. Staff are on hand to guide you, and there are guided talks.
+      ko: 주출입구에 점자블록이 있습니다. 안내 직원이 있고 전시 해설도 들을 수 있습니다.
+    sources: [kto-access-2022, survey-early]
   stroller:
     note:
       en: There is a nursing room.

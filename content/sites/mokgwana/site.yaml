@@ -1,7 +1,7 @@
 name: { en: Jeju Mokgwana Government Office, ko: 제주목 관아 }
 type: museum
 setting: outdoor
-position: [33.513672, 126.522052]
+position: [33.513486, 126.522019]
 address:
   en: 25 Gwandeok-ro, Jeju City
   ko: 제주시 관덕로 25
@@ -27,8 +27,8 @@ obstacle:
   kind: surface
   avoidable: false
   note:
-    en: Part of the way is bare earth.
-    ko: 일부 구간은 흙길입니다.
+    en: Part of the way is bare earth, and there are changes of level in places on the way to Gwandeokjeong.
+    ko: 일부 구간은 흙길이고, 관덕정으로 가는 길에는 단차가 있는 곳이 있습니다.
   sources: [kto-access-2022]
 features:
   toilet:
@@ -40,8 +40,8 @@ features:
   parking:
     value: yes
     note:
-      en: There is only one accessible bay.
-      ko: 장애인 주차구역은 1면뿐입니다.
+      en: The site has only one accessible bay, in the car park on its east side. The public car park west of Gwandeokjeong has two.
+      ko: 관아의 장애인 주차구역은 동쪽 주차장의 1면뿐입니다. 관덕정 서쪽 공영주차장에는 2면이 있습니다.
     sources: [kto-access-2022, roadview-2022, visitjeju-2023]
   rampOrLift:
     value: yes
@@ -66,7 +66,8 @@ facilities:
   - kind: parking
     name: { en: Accessible bay, ko: 장애인 주차구역 }
     accessible: true
-    source: kto-access-2022
+    position: [33.514311, 126.523031]
+    source: roadview-2022
   - kind: toilet
     name: { en: Accessible toilet, ko: 장애인 화장실 }
     accessible: true

@@ -24,15 +24,22 @@ hours:
 stepFree:
   extent: main
   note:
-    en: The entrance is level. After the ground floor, take the lift by the ticket office to Hall 3.
-    ko: 출입구에 턱이 없습니다. 1층을 본 뒤 매표소 앞 승강기로 제3전시관에 갈 수 있습니다.
+    en: The approach and entrance are level. After the ground floor, take the lift by the ticket office down to Hall 3.
+    ko: 접근로가 평탄하고 출입구에 턱이 없습니다. 1층을 본 뒤 매표소 앞 승강기로 지하 제3전시관에 갈 수 있습니다.
   sources: [survey-early, kto-access-2022]
+obstacle:
+  kind: surface
+  avoidable: false
+  note:
+    en: The car park is laid with blocks that have large holes. From there the way to the door is flat.
+    ko: 주차장 바닥이 구멍이 큰 블록입니다. 주차장을 벗어나면 입구까지 평탄합니다.
+  sources: [survey-early]
 features:
   toilet:
     value: yes
     note:
-      en: Separate men's and women's accessible toilets are in the ground-floor lobby.
-      ko: 1층 로비에 남녀가 구분된 장애인 화장실이 있습니다.
+      en: Men's and women's accessible toilets, with 79 cm doors, are opposite the ticket office. A unisex one is by the basement information desk.
+      ko: 1층 매표소 건너편에 남녀가 구분된 장애인 화장실이 있고 문 폭은 79cm입니다. 지하 안내데스크 옆에는 남녀 공용이 있습니다.
     sources: [survey-early, kto-access-2022, roadview-2022]
   parking:
     value: yes
@@ -50,9 +57,15 @@ features:
     value: partial
     conflict: true
     note:
-      en: The field survey found two manual wheelchairs, and the tourism listing says they are free; the province's road view says there are none. Ring ahead.
-      ko: 현장 조사와 한국관광공사 자료에는 수동 휠체어 2대, 무료 대여로 나오지만 제주도 로드뷰에는 대여가 없다고 나옵니다. 미리 전화로 확인하시기 바랍니다.
-    sources: [survey-early, kto-access-2022, roadview-2022]
+      en: The field survey found two manual wheelchairs, and tourism listings say they are lent; the province's road view says there are none. Ring ahead.
+      ko: 현장 조사 때 수동 휠체어 2대가 있었고 관광 안내 자료에도 대여가 된다고 나오지만, 제주도 로드뷰에는 없다고 나옵니다. 미리 전화로 확인하시기 바랍니다.
+    sources: [survey-early, kto-access-2022, visitjeju-2023, roadview-2022]
+  restArea:
+    value: yes
+    note:
+      en: There are benches by the outdoor exhibits, and the lift reaches a reading area in the basement.
+      ko: 야외 전시장에 벤치가 있고, 승강기로 내려가는 지하에는 책을 읽으며 쉴 공간이 있습니다.
+    sources: [survey-early]
 support:
   visual:
     note:
@@ -79,4 +92,11 @@ facilities:
   - kind: lift
     name: { en: Lift by the ticket office, ko: 매표소 앞 승강기 }
     accessible: true
+    source: survey-early
+  - kind: toilet
+    name: { en: Basement toilet, ko: 지하 1층 화장실 }
+    accessible: true
+    note:
+      en: Unisex, with an 80 cm door.
+      ko: 남녀 공용이며 문 폭은 80cm입니다.
     source: survey-early

@@ -2,6 +2,9 @@ source: survey-early
 file: 제주특별자치도_무장애여행정보_산지천갤러리와산짓물공원.csv
 start: { en: Sanjitmul car park, ko: 산짓물 공영주차장 }
 end: { en: Sanjicheon viewing point, ko: 산지천 전망대 }
+coverage:
+  en: The route passes the gallery door and does not cover the rooms inside, where level 2 has a 2.5 m ramp of about 27%.
+  ko: 갤러리 입구를 지나는 경로이며 실내는 포함하지 않습니다. 실내 2층에는 약 27% 경사로가 2.5m 있습니다.
 points:
   - { at: [33.515799, 126.528752], row: 2 }
   - { at: [33.515447, 126.528452], row: 3, slope: { degrees: 5, direction: down, untilRow: 4 } }

@@ -17,37 +17,40 @@ hours:
   closed:
     weekly: [mon]
     holidays: [seollalEve, seollal, seollalNext, chuseokEve, chuseok, chuseokNext, public]
+  note:
+    en: It may also close on 5 April and 1 May.
+    ko: 4월 5일과 5월 1일에도 휴관할 수 있습니다.
 stepFree:
   extent: main
   note:
-    en: The gallery has a lift, and nearly all the paths from the park and along the stream are even enough for a wheelchair.
-    ko: 갤러리에 승강기가 있고, 공원과 산지천을 잇는 보행로도 대부분 평탄해 휠체어로 다닐 수 있습니다.
+    en: A lift serves the exhibition rooms on levels 2 to 4. Nearly all the paths from the park and along the stream are even enough for a wheelchair.
+    ko: 2~4층 전시실은 승강기로 오갑니다. 공원과 산지천을 잇는 보행로도 대부분 평탄해 휠체어로 다닐 수 있습니다.
   sources: [survey-early]
 obstacle:
   kind: steep
   avoidable: false
   note:
-    en: The way out of Sanjitmul Park drops at about 9% for 13 m, and the viewing point is up a slope of as much as 11%.
-    ko: 산짓물공원 출구에 약 9% 내리막이 13m 있고, 전망대 오르막은 최대 약 11%입니다.
+    en: On level 2, where the two buildings join, a 2.5 m ramp of about 27% needs a helper. Outside, the park exit drops at about 9% and the viewing point is up a slope of as much as 11%.
+    ko: 2층의 두 건물 연결부에 약 27% 경사로가 2.5m 있어 도와줄 사람이 필요합니다. 바깥의 공원 출구는 약 9% 내리막, 전망대는 최대 약 11% 오르막입니다.
   sources: [survey-early]
 features:
   toilet:
     value: yes
     note:
-      en: The accessible toilet is on the gallery's ground floor.
-      ko: 갤러리 1층에 장애인 화장실이 있습니다.
+      en: Separate men's and women's accessible toilets, with 84 cm doors, are on the gallery's ground floor.
+      ko: 갤러리 1층에 남녀가 구분된 장애인 화장실이 있고 문 폭은 84cm입니다.
     sources: [survey-early, roadview-2022]
   parking:
     value: yes
     note:
-      en: There is accessible parking. A lift comes up into Sanjitmul Park from the public car park beneath it.
-      ko: 장애인 주차구역이 있습니다. 지하 공영주차장에서 승강기를 타면 바로 산짓물공원입니다.
+      en: There is accessible parking. Of the three ways up from the car park under Sanjitmul Park, only the one by its entrance has a lift.
+      ko: 장애인 주차구역이 있습니다. 산짓물공원 지하 주차장의 출구 세 곳 가운데 승강기는 주차장 입구 쪽에만 있습니다.
     sources: [roadview-2022, survey-early]
   rampOrLift:
     value: yes
     note:
-      en: The gallery's lift is opposite the information desk.
-      ko: 갤러리 승강기는 안내데스크 맞은편에 있습니다.
+      en: The gallery's lift is opposite the information desk. A short ramp on level 2 is about 27%.
+      ko: 갤러리 승강기는 안내데스크 맞은편에 있습니다. 2층에는 약 27%의 짧은 경사로가 있습니다.
     sources: [survey-early]
   rentalWheelchair:
     value: no
@@ -55,6 +58,13 @@ features:
       en: No wheelchairs are lent here.
       ko: 휠체어를 빌려주지 않습니다.
     sources: [roadview-2022]
+  restArea:
+    value: partial
+    conflict: true
+    note:
+      en: The field survey found a ground-floor café space that anyone may use free; the province's later road view lists no lounge.
+      ko: 현장 조사 때는 1층에 무료로 머물 수 있는 카페 공간이 있었지만, 이후 제주도 로드뷰에는 휴게실이 없다고 나옵니다.
+    sources: [survey-early, roadview-2022]
 dependsOnSound: false
 facilities:
   - kind: parking

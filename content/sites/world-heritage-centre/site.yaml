@@ -21,22 +21,22 @@ hours:
 stepFree:
   extent: main
   note:
-    en: The way from the accessible bays to the exhibition has a good surface and no steps. This does not cover the Geomunoreum trail.
-    ko: 장애인 주차구역에서 전시실까지 바닥이 고르고 단차가 없습니다. 거문오름 탐방로는 여기에 포함되지 않습니다.
+    en: There are no steps from the accessible bays to the centre, and most of the exhibition can be seen by entering at its exit. This does not cover the Geomunoreum trail.
+    ko: 장애인 주차구역에서 센터까지 단차가 없고, 상설전시실은 출구로 들어가면 대부분 볼 수 있습니다. 거문오름 탐방로는 여기에 포함되지 않습니다.
   sources: [survey-early, kto-access-2022]
 obstacle:
-  kind: steep
-  avoidable: false
+  kind: stairs
+  avoidable: true
   note:
-    en: From the car park there is a 7 m ramp and then a 55 m climb, both about 9%.
-    ko: 주차장에서 경사로 7m와 오르막 55m가 이어지며, 기울기는 모두 약 9%입니다.
+    en: The usual way through the exhibition has stairs, so go in by its exit, down a 21 m ramp of about 11%, and return the same way. The lava cave display has 6 m of bumpy floor.
+    ko: 상설전시실의 일반 동선에는 계단이 있어, 출구 쪽 약 11% 내리막 21m로 들어갔다가 되돌아 나와야 합니다. 용암동굴 전시 구간은 바닥 6m가 울퉁불퉁합니다.
   sources: [survey-early]
 features:
   toilet:
     value: yes
     note:
-      en: The main building has separate men's and women's accessible toilets.
-      ko: 본관 안에 남녀가 구분된 장애인 화장실이 있습니다.
+      en: Separate men's and women's accessible toilets are to the right of the 4D cinema. The automatic doors are 82 cm wide.
+      ko: 4D 영상관 오른쪽에 남녀가 구분된 장애인 화장실이 있습니다. 폭 82cm의 자동문입니다.
     sources: [survey-early, kto-access-2022, roadview-2022]
   parking:
     value: yes
@@ -45,11 +45,11 @@ features:
       ko: 주차장 세 곳 가운데 센터 가까운 곳에 장애인 주차구역 4면이 있습니다.
     sources: [survey-early, kto-access-2022, roadview-2022]
   rampOrLift:
-    value: yes
+    value: partial
     note:
-      en: The entrance is level, after a climb of about 9%, and there is a lift inside.
-      ko: 약 9% 오르막을 지나면 평탄한 출입구가 나오고, 안에는 엘리베이터가 있습니다.
-    sources: [kto-access-2022, survey-early]
+      en: The entrance is level after a 55 m climb of about 9%, there is a lift, and the 4D cinema has wheelchair spaces. The virtual reality area and one passage in the exhibition have stairs.
+      ko: 약 9% 오르막 55m를 지나면 평탄한 출입구가 나오며, 엘리베이터와 4D 영상관 휠체어석이 있습니다. 가상현실 체험 공간과 전시실 통로 한 곳에는 계단이 있습니다.
+    sources: [survey-early, kto-access-2022]
   rentalWheelchair:
     value: yes
     note:
@@ -62,6 +62,11 @@ support:
       en: Three pushchairs are lent free, just inside the entrance on the right.
       ko: 입구 안 오른쪽에서 유아차 3대를 무료로 빌려줍니다.
     sources: [survey-early, kto-access-2022]
+  visual:
+    note:
+      en: A tactile guide path begins after the slope from the car park.
+      ko: 주차장 쪽 오르막을 지나면 점자 유도블록이 시작됩니다.
+    sources: [survey-early]
 dependsOnSound: false
 facilities:
   - kind: parking
