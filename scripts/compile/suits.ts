@@ -20,6 +20,7 @@ const BLOCKING_SLOPE_PCT = 2 * RAMP_LIMIT_PCT;
 const CAUTION_OF: Partial<Record<MainObstacle | RouteObstacleKind, Caution>> = {
   stairs: 'steps',
   steps: 'steps',
+  boat: 'boat',
   steep: 'steep',
   lip: 'lips',
   sand: 'rough',
@@ -72,7 +73,8 @@ function gatherEvidence(site: SiteFile, cautions: Caution[], share: number): Rec
     outdoorOnly: stepFree?.extent === 'outdoorOnly',
     indoorOnly: stepFree?.extent === 'indoorOnly',
   };
-  const needsPush = cautions.some((caution) => caution !== 'partOnly') || obstacle?.avoidable === false;
+  const needsPush =
+    stepFree?.companion || cautions.some((caution) => caution !== 'partOnly') || obstacle?.avoidable === false;
   return {
     wheelchair: {
       enough: rolls,

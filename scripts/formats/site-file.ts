@@ -32,7 +32,9 @@ export const siteFile = z.strictObject({
     })
     .optional(),
   hours: hoursFile.optional(),
-  stepFree: fact.extend({ extent: z.enum(['main', 'part', 'outdoorOnly', 'indoorOnly']) }).optional(),
+  stepFree: fact
+    .extend({ extent: z.enum(['main', 'part', 'outdoorOnly', 'indoorOnly']), companion: z.literal(true).optional() })
+    .optional(),
   obstacle: fact.extend({ kind: z.enum(MAIN_OBSTACLES), avoidable: z.boolean() }).optional(),
   features: z.partialRecord(
     z.enum(FEATURES),

@@ -35,7 +35,7 @@ export const HOLIDAYS = [
   'chuseokNext',
 ] as const;
 /** What the barrier-free badge warns of, worst first. */
-export const CAUTIONS = ['steps', 'steep', 'lips', 'rough', 'narrow', 'sloped', 'partOnly'] as const;
+export const CAUTIONS = ['steps', 'boat', 'steep', 'lips', 'rough', 'narrow', 'sloped', 'partOnly'] as const;
 export const SUIT_QUALIFIERS = ['companion', 'partOnly', 'outdoorOnly', 'indoorOnly', 'steep'] as const;
 export const SUIT_REASONS = [
   'recommended',

@@ -12,6 +12,7 @@ hours:
   source: kto-places-2026
   always: true
 stepFree:
+  companion: true
   extent: main
   note:
     en: There are hardly any steps or slopes, but the visit is rated difficult without a helper.
