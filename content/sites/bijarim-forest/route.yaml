@@ -34,9 +34,12 @@ points:
   - { at: [33.484717, 126.806917], row: 26 }
   - { at: [33.484685, 126.807304], row: 29, surface: gravel }
   - { at: [33.484666, 126.807497] }
+  # Row 30 holds three slopes: one here, a steeper one with a lip at 40 m, and a climb at 30 m, read as 30 m further.
+  # The last two are placed on nearby points of the track.
   - { at: [33.484857, 126.807906], row: 30, slope: { degrees: 5, direction: down } }
-  - { at: [33.484941, 126.808348], row: 31, surface: mat, slope: { degrees: 12, direction: down, row: 30 }, obstacles: [{ kind: lip, row: 30 }] }
-  - { at: [33.485067, 126.808744], row: 33, surface: sand, slope: { reported: sloped, direction: up, row: 31 } }
+  - { at: [33.484941, 126.808278], row: 30, slope: { degrees: 12, direction: down }, obstacles: [{ kind: lip }] }
+  - { at: [33.484941, 126.808348], row: 31, surface: mat, slope: { reported: sloped, direction: up } }
+  - { at: [33.485067, 126.808744], row: 33, surface: sand, slope: { reported: sloped, direction: up, row: 30 } }
   - { at: [33.485083, 126.808808], row: 34 }
   - { at: [33.485403, 126.808903] }
   - { at: [33.486291, 126.80885] }

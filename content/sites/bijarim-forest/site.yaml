@@ -5,7 +5,7 @@ position: [33.491487, 126.811133]
 address: { en: '55 Bijasup-gil, Gujwa-eup, Jeju City', ko: 제주시 구좌읍 비자숲길 55 }
 description:
   en: Bijarim is a protected forest of some 2,800 nutmeg yews, between 500 and 800 years old. Rare orchids grow in their deep shade, and paths of volcanic cinder wind between the trunks. The trees were long valued for their medicinal nuts and for timber fine enough for baduk boards.
-  ko: 비자림은 500~800년 된 비자나무 2,800여 그루가 모여 자라는 천연기념물 숲입니다. 짙은 그늘에는 희귀한 난초가 자라고, 나무 사이로 화산송이 길이 이어집니다. 예부터 열매는 약으로, 목재는 바둑판과 가구 재료로 귀하게 쓰였습니다.
+  ko: 비자림은 길게는 800년, 짧아도 500년을 산 비자나무가 약 2,800그루에 이르는 천연기념물 숲입니다. 짙은 그늘에는 희귀한 난초가 자라고, 나무 사이로 화산송이 길이 이어집니다. 예부터 열매는 약으로, 목재는 바둑판과 가구 재료로 귀하게 쓰였습니다.
 sources: [kto-places-2026, survey-early]
 phone: { number: 064-710-7911, source: kto-places-2026 }
 hours:
@@ -15,8 +15,8 @@ hours:
 stepFree:
   extent: main
   note:
-    en: The main forest loop has no stairs, but it is unpaved, with cinder, matting and stony patches. The side trail at its far end begins on stones.
-    ko: 숲을 도는 주 탐방로에는 계단이 없지만 화산송이와 야자 매트, 돌길이 섞인 비포장길입니다. 안쪽 오솔길은 입구부터 돌길입니다.
+    en: The main forest loop has no stairs, but it is unpaved, with cinder, matting, sand and stony patches. The side trail at its far end begins on stones.
+    ko: 숲을 도는 주 탐방로에는 계단이 없지만 화산송이와 야자 매트, 모래, 돌길이 섞인 비포장길입니다. 안쪽 오솔길은 입구부터 돌길입니다.
   sources: [survey-early, kto-access-2022, visitjeju-2023]
 obstacle:
   kind: steep
@@ -53,8 +53,11 @@ dependsOnSound: false
 facilities:
   - kind: parking
     name: { en: Bijarim car park, ko: 비자림 주차장 }
-    accessible: true
     position: [33.491487, 126.811133]
+    source: survey-early
+  - kind: parking
+    name: { en: Accessible parking, ko: 장애인 전용 주차구역 }
+    accessible: true
     source: kto-access-2022
   - kind: toilet
     name: { en: Car park toilet, ko: 주차장 옆 화장실 }

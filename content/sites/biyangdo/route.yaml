@@ -4,7 +4,7 @@ start: { en: Biyangdo pier, ko: 비양도 선착장 }
 end: { en: Ferry waiting room, ko: 비양도 대합실 }
 coverage:
   en: The route starts ashore, above the ferry's boarding steps. Heavy rain or high waves can leave water on the road by Elephant Rock.
-  ko: 승선 계단을 오른 뒤부터의 경로입니다. 비가 많이 오거나 파도가 높으면 코끼리 바위 앞 길에 물이 고입니다.
+  ko: 승선 계단을 오른 뒤부터의 경로입니다. 코끼리 바위 앞 길은 큰비나 높은 파도에 물이 찰 수 있습니다.
 points:
   - { at: [33.405675, 126.230619], row: 25 }
   - { at: [33.405943, 126.230776], row: 27 }

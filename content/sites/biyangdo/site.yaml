@@ -9,9 +9,11 @@ description:
 sources: [kto-places-2026]
 phone: { number: 064-796-7522, source: kto-places-2026 }
 hours:
-  source: kto-hours-2026
+  source: kto-places-2026
   always: true
-  note: { en: Check the ferry times before you go., ko: 방문 전에 배 운항 시간을 확인해야 합니다. }
+  note:
+    en: The last ferry leaves the island at 15:35 or 15:45, depending on the operator. Weather can change the sailings, so phone ahead.
+    ko: 섬에서 나오는 마지막 배는 선사에 따라 15:35 또는 15:45에 떠납니다. 날씨에 따라 운항이 달라지니 미리 전화로 확인해야 합니다.
 stepFree:
   extent: main
   note:
@@ -22,15 +24,15 @@ obstacle:
   kind: boat
   avoidable: false
   note:
-    en: The ferry is the only way here, and it is boarded by steps at the island's pier. Ask the operator about help before you travel.
-    ko: 배로만 갈 수 있으며, 비양도 선착장에서는 계단으로 타고 내립니다. 도움을 받을 수 있는지 선사에 미리 문의하는 것이 좋습니다.
+    en: The ferry is the only way here, and it is boarded by steps at the island's pier. It is not known whether a wheelchair can be taken aboard, so ask the operator before you travel.
+    ko: 배로만 갈 수 있으며, 비양도 선착장에서는 계단으로 타고 내립니다. 휠체어로 승선할 수 있는지는 확인되지 않았으니 선사에 미리 문의해야 합니다.
   sources: [survey-early, kto-places-2026]
 features:
   toilet:
     value: yes
     note:
-      en: At the island's ferry waiting room, separate for men and women. There is another by the car park at Hallim harbour.
-      ko: 비양도 대합실에 남녀가 구분된 장애인 화장실이 있습니다. 한림항 주차장 옆에도 있습니다.
+      en: At the island's ferry waiting room, separate for men and women. There is another by the car park at Hallim harbour, up a slope of about 9%.
+      ko: 비양도 대합실에 남녀가 구분된 장애인 화장실이 있습니다. 한림항 주차장 옆에도 있으며 약 9%의 경사를 올라야 합니다.
     sources: [survey-early]
   rampOrLift:
     value: partial

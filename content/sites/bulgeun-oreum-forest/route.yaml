@@ -17,6 +17,7 @@ points:
   - { at: [33.405547, 126.677052], row: 12 }
   - { at: [33.404345, 126.676793], row: 13 }
   - { at: [33.40299, 126.676131], row: 14 }
+  # Row 24 names the link from the fork at row 14 as the barrier-free course.
   - { at: [33.40208, 126.675355], row: 24, surface: unknown }
   - { at: [33.401759, 126.676051], row: 25, surface: deck }
   - { at: [33.401891, 126.676618], row: 26 }

@@ -46,9 +46,9 @@ features:
     value: partial
     conflict: true
     note:
-      en: Two tourism listings say that wheelchairs are lent, and one counts four, but the road view records none. Phone ahead.
-      ko: 관광 자료 두 곳에는 휠체어를 빌려준다고 나오고 그중 하나는 4대라고 하지만, 로드뷰에는 대여가 없다고 되어 있습니다. 미리 전화로 확인하는 것이 좋습니다.
-    sources: [kto-access-2022, visitjeju-2023, roadview-2022]
+      en: Two tourism listings say that wheelchairs are lent, and one counts four, but the road view records none. A newer charger list puts the rental desk to the left of the ticket office; phone ahead.
+      ko: 관광 자료 두 곳에는 휠체어를 빌려준다고 나오고 그중 하나는 4대라고 하지만, 로드뷰에는 대여가 없다고 되어 있습니다. 더 최근의 충전기 자료에는 매표소 왼쪽에 대여소가 있다고 나오니 미리 전화로 확인하는 것이 좋습니다.
+    sources: [kto-access-2022, visitjeju-2023, roadview-2022, chargers-2025]
   restArea:
     value: yes
     note:
@@ -70,8 +70,11 @@ dependsOnSound: false
 facilities:
   - kind: parking
     name: { en: Cheonjiyeon car park, ko: 천지연폭포 주차장 }
-    accessible: true
     position: [33.243979, 126.56004]
+    source: survey-early
+  - kind: parking
+    name: { en: Accessible parking, ko: 장애인 전용 주차구역 }
+    accessible: true
     source: kto-access-2022
   - kind: toilet
     name: { en: Car park toilet, ko: 주차장 화장실 }

@@ -3,17 +3,17 @@ type: nature
 tags: [headland]
 setting: outdoor
 position: [33.508245, 126.470084]
-address: { en: '4-17 Doduhang-gil, Jeju City', ko: 제주시 도두항길 4-17 }
+address: { en: 'Opposite 228 Seohaean-ro, Jeju City', ko: 제주시 서해안로 228 맞은편 }
 description:
-  en: Dodubong is a small volcanic hill on the shore just north of Jeju airport, where you can watch planes come and go beside the sea. Cedars and broadleaved trees cover its northern side, while the south is grass and scattered pines. A boardwalk curves round the hill to a lookout.
-  ko: 도두봉은 제주공항 바로 북쪽 바닷가에 솟은 작은 오름으로, 바다와 함께 비행기가 뜨고 내리는 모습을 볼 수 있습니다. 북쪽 비탈은 삼나무와 낙엽수 숲이고 남쪽은 해송이 드문드문 선 풀밭입니다. 오름 둘레의 데크 길을 따라가면 전망대가 나옵니다.
+  en: Dodubong is a small volcanic hill on the shore just north of Jeju airport, where you can watch planes come and go beside the sea. A boardwalk curves round its wooded seaward side to a lookout over Dodu harbour and its red lighthouse. People come for both sunrise and sunset.
+  ko: 도두봉은 제주공항 바로 북쪽 바닷가에 솟은 작은 오름으로, 바다와 함께 비행기가 뜨고 내리는 모습을 볼 수 있습니다. 바다 쪽 숲을 도는 데크 길을 따라가면 도두항과 빨간 등대가 보이는 전망대가 나옵니다. 해돋이와 해넘이를 보러 찾는 사람도 많습니다.
 sources: [kto-places-2026, survey-2021]
 phone: { number: 064-740-6000, source: kto-places-2026 }
 stepFree:
   extent: part
   note:
-    en: The path round the hill is step-free from the car park to the lookout and on to Jangansa temple. The last part of the circuit has stairs, and the summit was not surveyed.
-    ko: 주차장에서 전망대를 거쳐 장안사까지 둘레길을 계단 없이 갈 수 있습니다. 둘레길 마지막 구간에는 계단이 있고, 정상은 조사되지 않았습니다.
+    en: The path round the hill is step-free from the car park to the lookout and on to Jangansa temple. From the temple, wheelchairs return by the cycle path; the summit was not surveyed.
+    ko: 주차장에서 전망대를 거쳐 장안사까지 둘레길을 계단 없이 갈 수 있습니다. 휠체어는 장안사에서 자전거 길로 돌아오며, 정상은 조사되지 않았습니다.
   sources: [survey-2021]
 obstacle:
   kind: steep
@@ -38,8 +38,8 @@ features:
   rampOrLift:
     value: partial
     note:
-      en: The entrance has no step but climbs at 11% to 19%. Stairs stop you completing the circuit.
-      ko: 입구에 턱은 없지만 11~19%의 오르막입니다. 계단이 있어 둘레길을 끝까지 돌 수는 없습니다.
+      en: The entrance has no step but climbs at 11% to 19%. Beyond the temple, the hill path to the wartime tunnels is unpaved and has stairs.
+      ko: 입구에 턱은 없지만 11~19%의 오르막입니다. 장안사에서 진지동굴로 가는 산길은 비포장이고 계단이 있습니다.
     sources: [survey-2021]
   rentalWheelchair:
     value: no

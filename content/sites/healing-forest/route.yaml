@@ -3,15 +3,16 @@ file: 024-2.csv
 start: { en: Accessible parking, ko: 장애인 주차장 }
 end: { en: Trail entrance, ko: 탐방로 입구 }
 coverage:
-  en: This is one loop of the Nogorok barrier-free trail. The survey gives a single range of slopes for the whole trail.
-  ko: 노고록 무장애 숲길을 한 바퀴 도는 경로입니다. 경사는 구간별이 아니라 숲길 전체에 대한 범위로 조사되었습니다.
+  en: This is one loop of the Nogorok barrier-free trail. The survey gives one range for the whole trail, about 9% to 14%, so all of it is shown at the steeper figure.
+  ko: 노고록 무장애 숲길을 한 바퀴 도는 경로입니다. 경사가 숲길 전체에 대해 약 9~14%로만 조사되어, 모든 구간을 더 가파른 값으로 표시합니다.
 points:
   - { at: [33.291589, 126.527958], row: 3 }
   - { at: [33.291833, 126.528029] }
   - { at: [33.291903, 126.528239], row: 6 }
   - { at: [33.292083, 126.528178], row: 8 }
   - { at: [33.29215, 126.528075], row: 10 }
-  - { at: [33.292207, 126.528036], row: 12, slope: { degrees: [5, 8], untilRow: 69 } }
+  # Row 12 gives this range for all 870 m of the trail, and row 69 marks the return to its start.
+  - { at: [33.292207, 126.528036], row: 12, slope: { degrees: [5, 8], untilRow: 69 }, obstacles: [{ kind: narrow, widthCm: 120, note: { en: The width of the whole trail., ko: 숲길 전체의 폭입니다. } }] }
   - { at: [33.292238, 126.528122], row: 14 }
   - { at: [33.292146, 126.52834], row: 16 }
   - { at: [33.292121, 126.528428], row: 19 }

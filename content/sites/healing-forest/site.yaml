@@ -64,6 +64,9 @@ support:
       en: There are ground markings for blind visitors at the map of the open forest trail, near the visitor centre.
       ko: 방문자센터 근처 열린숲길 안내도 앞에 시각장애인을 위한 바닥 표시가 있습니다.
     sources: [survey-early]
+  stroller:
+    note: { en: There is a nursing room., ko: 수유실이 있습니다. }
+    sources: [roadview-2022]
 dependsOnSound: false
 facilities:
   - kind: parking

@@ -27,9 +27,11 @@ points:
   - { at: [33.437672, 126.629059] }
   - { at: [33.437706, 126.628863], row: 37 }
   - { at: [33.437705, 126.628774], row: 51 }
+  # Row 53 holds two readings. The gentle climb is placed on the track just before the brick ramp.
   - { at: [33.437727, 126.628573], row: 52, slope: { degrees: 3, direction: up, row: 53 } }
   - { at: [33.437732, 126.628545], row: 53, surface: brick, slope: { degrees: [7, 10], lengthM: 2 } }
-  - { at: [33.437513, 126.628145], row: 55, surface: unknown }
+  - { at: [33.437513, 126.628145], row: 55, surface: unknown, slope: { reported: sloped, row: 54 } }
+  - { at: [33.437497, 126.628012], row: 56 }
   - { at: [33.437594, 126.627884], row: 58 }
   - { at: [33.437605, 126.627826], row: 59, slope: { degrees: 5, direction: up, lengthM: 30 } }
   - { at: [33.437659, 126.627544] }

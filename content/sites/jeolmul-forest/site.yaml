@@ -49,14 +49,14 @@ features:
     value: partial
     conflict: true
     note:
-      en: Two tourism listings say that wheelchairs are lent, but the road view records none. Phone ahead.
-      ko: 관광 자료 두 곳에는 휠체어를 빌려준다고 나오지만, 로드뷰에는 대여가 없다고 되어 있습니다. 미리 전화로 확인하는 것이 좋습니다.
+      en: Two tourism listings say that wheelchairs are lent, and one includes powered chairs, but the road view records none. Phone ahead.
+      ko: 관광 자료 두 곳에는 휠체어를 빌려준다고 나오고 그중 하나는 전동 휠체어도 있다고 하지만, 로드뷰에는 대여가 없다고 되어 있습니다. 미리 전화로 확인하는 것이 좋습니다.
     sources: [kto-access-2022, visitjeju-2023, roadview-2022]
   restArea:
     value: yes
     note:
-      en: There are several rest spots along the boardwalks, one of them meant for wheelchairs and strollers.
-      ko: 데크 길을 따라 쉼터가 여러 곳 있고, 그중 한 곳은 휠체어와 유모차 이용객을 위한 쉼터입니다.
+      en: There are two rest spots on the path towards the cabins. Another, meant for wheelchairs and strollers, is off the loop on the boardwalk beside it.
+      ko: 숲속의 집 방면 길에 쉼터가 두 곳 있습니다. 휠체어와 유모차를 위한 쉼터는 순환로를 벗어난 옆 데크 길에 있습니다.
     sources: [survey-early]
 support:
   stroller:

@@ -13,8 +13,8 @@ hours: { source: kto-hours-2026, always: true }
 stepFree:
   extent: part
   note:
-    en: Start at the western car park, down the lane beside Kumho Resort. From there a flagstone path runs without steps for about 300 m to the left and 100 m to the right.
-    ko: 금호리조트 옆 골목 끝의 서쪽 주차장에서 출발합니다. 왼쪽으로 약 300m, 오른쪽으로 약 100m까지 계단 없는 판석 길이 이어집니다.
+    en: Start at the western car park, down the lane beside Kumho Resort. A flagstone path runs without steps for about 300 m to the left; the one to the right is easy in a wheelchair but breaks off after 100 m.
+    ko: 금호리조트 옆 골목 끝의 서쪽 주차장에서 출발합니다. 왼쪽으로는 계단 없는 판석 길이 약 300m 이어지고, 오른쪽 길은 휠체어로 다니기 쉽지만 100m쯤에서 끊깁니다.
   sources: [survey-early]
 obstacle:
   kind: steep

@@ -22,15 +22,15 @@ obstacle:
   kind: boat
   avoidable: false
   note:
-    en: The ferry has steps inside, and the boarding height changes with the tide. It may land at Jarideok pier, which has 48 steep steps, so ask the operator which pier is in use.
-    ko: 배 안에 계단이 있고 물때에 따라 승선 높이가 달라집니다. 가파른 계단 48개가 있는 자리덕 선착장에 닿을 수도 있으니, 어느 선착장을 쓰는지 선사에 확인해야 합니다.
+    en: The ferry from Songaksan has steps inside, and the boarding height changes with the tide. When surveyed it used Jarideok pier, which has 48 steep steps, so ask whether it will use Salledeok both ways.
+    ko: 송악산에서 떠나는 배는 안에 계단이 있고 물때에 따라 승선 높이가 달라집니다. 조사 당시에는 가파른 계단 48개가 있는 자리덕 선착장을 이용했으니, 오갈 때 모두 살레덕 선착장을 쓰는지 선사에 확인해야 합니다.
   sources: [survey-early]
 features:
   toilet:
     value: partial
     note:
-      en: Two unisex accessible toilets on the island were still being built when surveyed, and were due in February 2019. Use the one at the ferry terminal before you sail.
-      ko: 섬의 남녀 공용 장애인 화장실 두 곳은 조사 당시 2019년 2월 완공 예정으로 공사 중이었습니다. 배를 타기 전에 여객 터미널의 장애인 화장실을 이용하는 것이 좋습니다.
+      en: Two unisex accessible toilets on the island were still being built when surveyed, and were due in February 2019. Both ferry terminals have one, and so does the boat from Songaksan.
+      ko: 섬의 남녀 공용 장애인 화장실 두 곳은 조사 당시 2019년 2월 완공 예정으로 공사 중이었습니다. 두 여객 터미널과 송악산에서 떠나는 배에는 장애인 화장실이 있습니다.
     sources: [survey-early, kto-access-2022]
   parking:
     value: partial

@@ -55,8 +55,11 @@ dependsOnSound: false
 facilities:
   - kind: parking
     name: { en: Saeyeon Bridge car park, ko: 새연교 주차장 }
-    accessible: true
     position: [33.239645, 126.558376]
+    source: survey-early
+  - kind: parking
+    name: { en: Accessible parking, ko: 장애인 전용 주차구역 }
+    accessible: true
     source: kto-access-2022
   - kind: toilet
     name: { en: Car park toilet, ko: 주차장 화장실 }

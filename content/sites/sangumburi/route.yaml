@@ -14,7 +14,7 @@ points:
   - { at: [33.433844, 126.688874], row: 42 }
   - { at: [33.433725, 126.688878], row: 43, slope: { reported: sloped, direction: up } }
   - { at: [33.433618, 126.688934] }
-  - { at: [33.43344, 126.688957], row: 10, slope: { reported: level, untilRow: 11 } }
+  - { at: [33.43344, 126.688957], row: 10, slope: { reported: level, untilRow: 11 }, obstacles: [{ kind: narrow, widthCm: 120, note: { en: Keep to the strip of flat slabs beside the stony path., ko: 돌길 옆의 평평한 돌판을 따라가야 합니다. } }] }
   - { at: [33.433391, 126.688947], row: 46, slope: { reported: sloped, direction: down } }
   - { at: [33.43253, 126.688907] }
   - { at: [33.432238, 126.688925], row: 11, surface: unknown, slope: { degrees: [7, 10], direction: up, lengthM: 300 } }

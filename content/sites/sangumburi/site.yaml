@@ -9,10 +9,11 @@ description:
 sources: [kto-places-2026, visitjeju-2023]
 phone: { number: 064-783-9900, source: kto-places-2026 }
 hours:
-  source: kto-hours-2026
+  source: kto-places-2026
   open:
     - { months: [3, 4, 5, 6, 9, 10], from: '09:00', to: '18:40', lastEntry: '18:00' }
     - { months: [7, 8, 11, 12, 1, 2], from: '09:00', to: '17:40', lastEntry: '17:00' }
+  note: { en: The closing time can change with the weather., ko: 날씨에 따라 문 닫는 시간이 달라질 수 있습니다. }
 stepFree:
   extent: main
   note:
@@ -43,7 +44,7 @@ features:
     value: partial
     note:
       en: Wheelchairs can get through the entrance and up sloping paths to the rim, but the viewing platform has stairs.
-      ko: 휠체어로 입구를 지나 경사로를 따라 정상까지 갈 수 있지만, 전망대는 계단으로 되어 있습니다.
+      ko: 휠체어로 입구를 지나 경사로를 따라 정상까지 갈 수 있지만, 전망대에 오르려면 계단을 이용해야 합니다.
     sources: [kto-access-2022, survey-early]
   rentalWheelchair:
     value: yes

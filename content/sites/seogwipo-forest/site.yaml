@@ -42,7 +42,7 @@ features:
     value: yes
     note:
       en: The entrance has no step and the office has a ramp. Part of the approach is stony.
-      ko: 주 출입구에 단차가 없고 관리사무소 앞에 경사로가 있습니다. 접근로 일부는 돌길입니다.
+      ko: 입구는 턱 없이 지나고, 관리사무소는 경사로로 들어갑니다. 접근로 일부는 돌길입니다.
     sources: [kto-access-2022]
   rentalWheelchair:
     value: yes

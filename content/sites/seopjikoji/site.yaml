@@ -27,14 +27,14 @@ features:
   toilet:
     value: yes
     note:
-      en: At both car parks, separate for men and women. There is room to transfer from the front, but not from the side.
-      ko: 두 주차장에 남녀가 구분된 장애인 화장실이 있습니다. 변기에는 정면으로만 접근할 수 있고 옆으로는 접근할 수 없습니다.
+      en: At the Phoenix Island and seaside car parks, separate for men and women. The seaside and welcome centre toilets allow a transfer from the front, but not from the side.
+      ko: 휘닉스아일랜드 주차장과 바닷가 주차장에 남녀가 구분된 장애인 화장실이 있습니다. 바닷가와 웰컴센터 화장실은 변기 옆이 아닌 앞에서만 옮겨 앉을 수 있습니다.
     sources: [survey-early, kto-access-2022, roadview-2022]
   parking:
     value: yes
     note:
-      en: There are accessible spaces at the seaside car park and at the welcome centre car park.
-      ko: 바닷가의 섭지코지 주차장과 웰컴센터 주차장에 장애인 전용 주차구역이 있습니다.
+      en: There are accessible spaces at the seaside car park and at the welcome centre car park. Ask ahead about the Phoenix Island car park, where the gentler path starts.
+      ko: 바닷가의 섭지코지 주차장과 웰컴센터 주차장에 장애인 전용 주차구역이 있습니다. 완만한 길이 시작되는 휘닉스아일랜드 주차장은 미리 문의하는 것이 좋습니다.
     sources: [kto-access-2022, survey-early, roadview-2022]
   rampOrLift:
     value: partial
@@ -51,8 +51,8 @@ features:
   restArea:
     value: yes
     note:
-      en: There are two rest spots on the cliff path, a short climb from the seaside car park.
-      ko: 바닷가 주차장에서 해안 길을 조금 오르면 쉼터가 두 곳 있습니다.
+      en: There are two rest spots on the steep cliff path, a short climb from the seaside car park. Neither is on the gentler path.
+      ko: 바닷가 주차장에서 가파른 해안 길을 조금 오르면 쉼터가 두 곳 있습니다. 두 곳 모두 완만한 길에서는 떨어져 있습니다.
     sources: [survey-early]
 dependsOnSound: false
 facilities:

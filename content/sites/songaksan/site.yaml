@@ -38,8 +38,8 @@ features:
   rampOrLift:
     value: partial
     note:
-      en: The entrance has no step, and you can pass beside the vehicle gate. The full circuit of the hill has stairs.
-      ko: 입구에는 턱이 없고 차량 차단 철문 옆으로 지나갈 수 있습니다. 산을 한 바퀴 도는 길에는 계단이 있습니다.
+      en: The entrance has no step, but part of the approach is earth and stone. You can pass beside the first vehicle gate and staff can open the second; the full circuit has stairs.
+      ko: 입구에 턱은 없지만 접근로 일부가 흙과 돌입니다. 첫 차량 차단문은 옆으로 지나가고 둘째 문은 관리인이 열어 줄 수 있으며, 산을 한 바퀴 도는 길에는 계단이 있습니다.
     sources: [kto-access-2022, survey-early, kto-places-2026]
   rentalWheelchair:
     value: no

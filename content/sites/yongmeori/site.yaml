@@ -24,10 +24,10 @@ stepFree:
   sources: [survey-2021]
 obstacle:
   kind: steep
-  avoidable: true
+  avoidable: false
   note:
-    en: The path from the Sanbangsan car park drops at up to about 16%. From the Yongmeori car park there are speed humps and one short slope of about 11%.
-    ko: 산방산 주차장에서 내려가는 길은 경사가 최대 약 16%입니다. 용머리 주차장 쪽 길에는 과속방지턱과 약 11%의 짧은 경사 한 곳이 있습니다.
+    en: The path from the Sanbangsan car park drops at up to about 16%. The way from the Yongmeori car park has a short slope of about 11% and speed humps that can be hard in a wheelchair.
+    ko: 산방산 주차장에서 내려가는 길은 경사가 최대 약 16%입니다. 용머리 주차장 쪽 길에는 약 11%의 짧은 경사와 휠체어로 넘기 힘들 수 있는 과속방지턱이 있습니다.
   sources: [survey-2021]
 features:
   toilet:
@@ -43,10 +43,10 @@ features:
       ko: 산방산 공영주차장에 4면, 아래쪽 용머리 공영주차장에 5면이 있습니다.
     sources: [survey-2021]
   rampOrLift:
-    value: yes
+    value: partial
     note:
-      en: A zigzag flagstone ramp of 7% to 9% leads from the Sanbangsan car park. Watch for drains that can catch a wheel, and an 8 cm lip at the lookout where it ends.
-      ko: 산방산 주차장에서 7~9%의 지그재그 판석 경사로가 이어집니다. 바퀴가 빠질 수 있는 배수로와 경사로 끝 전망대의 8cm 턱에 주의해야 합니다.
+      en: A zigzag flagstone ramp of 7% to 9% leads down from the Sanbangsan car park, with drains that can catch a wheel and an 8 cm lip at its lookout. The Hamel ship exhibition has stairs only.
+      ko: 산방산 주차장에서 7~9%의 지그재그 판석 경사로로 내려가며, 바퀴가 빠질 수 있는 배수로와 전망대의 8cm 턱에 주의해야 합니다. 하멜상선전시관은 계단으로만 들어갈 수 있습니다.
     sources: [survey-2021]
   rentalWheelchair:
     value: no
