@@ -1,7 +1,7 @@
 name: { en: Jeju April 3 Peace Park, ko: 제주4·3평화공원 }
 type: park
 setting: mixed
-position: [33.453294, 126.619175]
+position: [33.451078, 126.620931]
 address: { en: '430 Myeongnim-ro, Jeju City', ko: 제주시 명림로 430 }
 description:
   en: The April 3 Peace Park is Jeju's memorial to the civilians killed in the violence surrounding the uprising of 3 April 1948. Opened in 2008, it has an altar, a room of memorial tablets and stones that record each victim's name and age. Six galleries in the memorial hall follow the story from liberation to the campaign for the truth.
@@ -54,8 +54,8 @@ features:
 support:
   visual:
     note:
-      en: There is tactile paving in front of the main facilities, and staff can guide you.
-      ko: 주요 시설 앞에 점자블록이 있고 안내 요원이 있습니다.
+      en: There is tactile paving in front of the main facilities. Staff can guide you, and guide dogs are admitted.
+      ko: 주요 시설 앞에 점자블록이 있습니다. 안내 요원이 있고 안내견과 함께 들어갈 수 있습니다.
     sources: [kto-access-2022]
   stroller:
     note:
@@ -68,6 +68,11 @@ facilities:
     name: { en: Accessible parking, ko: 장애인 주차구역 }
     accessible: true
     source: kto-access-2022
+  - kind: parking
+    name: { en: Education centre parking, ko: 평화교육센터 앞 주차장 }
+    accessible: true
+    position: [33.453294, 126.619175]
+    source: roadview-2022
   - kind: toilet
     name: { en: Toilet by the information desk, ko: 안내 데스크 옆 화장실 }
     accessible: true

@@ -15,15 +15,15 @@ hours:
 stepFree:
   extent: part
   note:
-    en: The surveyors' recommended way runs through the glasshouse to the buckwheat field and hydrangea garden. It has no stairs, but lips of up to 4 cm and unpaved ground.
-    ko: 조사에서 추천한 길은 온실을 지나 메밀밭과 수국 정원으로 이어집니다. 계단은 없지만 최대 4cm의 턱과 비포장 구간이 있습니다.
+    en: The surveyors' recommended way reaches the glasshouse, café and buckwheat field with no reported stairs. It has three lips, the first 4 cm high, and unpaved ground.
+    ko: 조사에서 추천한 길로 온실과 카페, 메밀밭까지 갈 수 있으며 기록된 계단은 없습니다. 입구의 4cm 턱을 비롯해 턱이 세 곳 있고 비포장 구간을 지납니다.
   sources: [survey-2020]
 obstacle:
   kind: surface
   avoidable: false
   note:
-    en: The field paths are grass, earth, sand and gapped flagstones. By the pond there is a 6 m pitch of about 32%.
-    ko: 밭길은 잔디와 흙, 모래, 틈이 있는 판석입니다. 연못 옆에는 약 32%의 급경사가 6m 있습니다.
+    en: The field paths are grass, earth, sand and gapped flagstones. The hydrangea garden lies beyond a 6 m pitch of about 32% by the pond.
+    ko: 밭길은 잔디와 흙, 모래, 틈이 있는 판석입니다. 수국 정원에 가려면 연못 옆에서 약 32%의 급경사 6m를 지나야 합니다.
   sources: [survey-2020]
 features:
   toilet:

@@ -1,29 +1,12 @@
 source: survey-early
 file: 016-2.csv
-start: { en: Small glasshouse fork, ko: 소온실 앞 갈림길 }
+start: { en: Hubangnamu café, ko: 후박나무카페 }
 end: { en: Exit, ko: 출구 }
 coverage:
-  en: This is the second half of the circuit. The wheelchair way from the entrance to the small glasshouse was not measured, and the other path there has steps, a narrow point and an 18% descent.
-  ko: 관람로의 후반부입니다. 입구에서 소온실까지 가는 휠체어 길은 측정되지 않았으며, 그 구간의 다른 길에는 계단과 좁은 곳, 약 18%의 내리막이 있습니다.
+  en: Only the last part of the wheelchair way was surveyed without gaps. To reach it, keep left at the first fork, head for the small glasshouse (an 18% descent), then go straight on at the pond and at the large glasshouse fork. The other branches have steps, a narrow point or uneven ground.
+  ko: 휠체어 길은 마지막 구간만 끊김 없이 조사되었습니다. 첫 갈림길에서 왼쪽으로 가 소온실(약 18% 내리막)을 지난 뒤, 연못과 대온실 갈림길에서 직진하면 이 구간에 닿습니다. 다른 갈래에는 계단이나 좁은 곳, 고르지 않은 바닥이 있습니다.
 points:
-  - { at: [33.290370, 126.369766], row: 44 }
-  - { at: [33.290339, 126.369774], row: 45, slope: { degrees: [9, 10], direction: down } }
-  - { at: [33.290350, 126.370023], row: 47 }
-  - { at: [33.290346, 126.370462], row: 51 }
-  - { at: [33.290416, 126.370606], row: 54 }
-  - { at: [33.290338, 126.370674], row: 55 }
-  - { at: [33.290108, 126.370855] }
-  - { at: [33.290020, 126.370863], row: 56 }
-  - { at: [33.289864, 126.370540], row: 58 }
-  - { at: [33.289688, 126.370578], row: 62 }
-  - { at: [33.289392, 126.370579], row: 65, obstacles: [{ kind: rough, note: { en: 'The left branch to the large glasshouse, drawn here, is uneven and not advised for wheelchairs. The way straight on was not fully surveyed.', ko: 지도에 그려진 왼쪽 대온실 방향은 바닥이 고르지 않아 휠체어에 권하지 않습니다. 직진하는 길은 일부가 조사되지 않았습니다. } }] }
-  - { at: [33.289344, 126.370758], row: 66 }
-  - { at: [33.289258, 126.371107] }
-  - { at: [33.289167, 126.371164], row: 69 }
-  - { at: [33.289038, 126.371155] }
-  - { at: [33.288714, 126.370926], row: 77 }
-  - { at: [33.288616, 126.370878], row: 79 }
-  - { at: [33.288790, 126.370501], row: 81 }
+  - { at: [33.289145, 126.370591], row: 85 }
   - { at: [33.288891, 126.370517] }
   - { at: [33.288878, 126.370401], row: 87, slope: { degrees: 10, direction: up } }
   - { at: [33.289152, 126.370230] }

@@ -16,8 +16,8 @@ hours:
 stepFree:
   extent: main
   note:
-    en: The entrance has no step and the main walks take wheelchairs. Some photo spots and side paths have steps or uneven stone.
-    ko: 입구에 턱이 없고 주요 산책로는 휠체어로 다닐 수 있습니다. 일부 포토존과 곁길에는 계단이나 고르지 않은 돌바닥이 있습니다.
+    en: The entrance has no step and the main walks take wheelchairs, though stretches of stone paving need care. Some photo spots and side paths have steps or uneven ground.
+    ko: 입구에 턱이 없고 주요 산책로는 휠체어로 다닐 수 있지만, 돌을 깐 구간에서는 주의해야 합니다. 일부 포토존과 곁길에는 계단이나 고르지 않은 바닥이 있습니다.
   sources: [kto-access-2022, survey-early]
 obstacle:
   kind: steep

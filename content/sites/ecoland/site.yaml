@@ -17,9 +17,10 @@ hours:
     ko: 이전 자료에는 18:20에 닫는다고 되어 있으니 늦게 방문할 때는 전화로 확인하시기 바랍니다.
 stepFree:
   extent: part
+  companion: true
   note:
-    en: The main station is step-free, and a boardwalk links it with the last stop. To ride the train, a manual wheelchair is lifted aboard.
-    ko: 메인역은 턱이 없고, 마지막 정차역과는 데크 산책로로 이어집니다. 기차를 탈 때는 수동 휠체어를 들어서 싣습니다.
+    en: The entrance has no step, and a boardwalk links the main station with the last stop. The European garden beyond it is over a bridge that slopes at about 21%.
+    ko: 입구에 턱이 없고, 메인역과 마지막 정차역은 데크 산책로로 이어집니다. 그 너머 유럽식 정원에 가려면 경사가 약 21%인 다리를 건너야 합니다.
   sources: [kto-access-2022, survey-early]
 obstacle:
   kind: lip
@@ -44,8 +45,8 @@ features:
   rampOrLift:
     value: partial
     note:
-      en: The main entrance is level and Picnic Garden station has a ramp. Boarding the train is not level, and the lakeside walk has a flight of eight steps.
-      ko: 주 출입구는 턱이 없고 피크닉가든역에는 경사로가 있습니다. 기차를 탈 때는 단차가 있고, 호숫가 산책로에는 8단 계단이 있습니다.
+      en: The main entrance is level, and a ramp avoids the 25 cm step at Picnic Garden station. Wheelchairs are lifted on to the train, and the lakeside walk has a flight of eight steps and three single ones.
+      ko: 주 출입구는 턱이 없고 피크닉가든역의 25cm 계단은 경사로로 피할 수 있습니다. 기차에는 휠체어를 들어 올려야 하고, 호숫가 산책로에는 8단 계단과 한 단짜리 계단 3개가 있습니다.
     sources: [survey-early, kto-access-2022]
   rentalWheelchair:
     value: yes

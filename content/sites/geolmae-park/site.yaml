@@ -40,8 +40,8 @@ features:
   rampOrLift:
     value: yes
     note:
-      en: A timber ramp with a non-slip surface leads in. It is long and steep, at about 19%.
-      ko: 미끄럼 방지 처리를 한 목재 경사로로 들어갑니다. 길고 경사가 약 19%로 가파릅니다.
+      en: The way in has a timber deck, ramps and non-slip fittings. The descent from the football ground is long and steep, at about 19%.
+      ko: 들어가는 길에 나무 데크와 경사로, 미끄럼 방지 시설이 있습니다. 축구장 쪽에서 내려가는 길은 길고 경사가 약 19%로 가파릅니다.
     sources: [kto-access-2022, survey-2020]
 dependsOnSound: false
 facilities:

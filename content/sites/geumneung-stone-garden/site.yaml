@@ -41,8 +41,8 @@ features:
   rampOrLift:
     value: partial
     note:
-      en: A ramp on the toilet side avoids the entrance steps. The caves have stairs only.
-      ko: 화장실 쪽 경사로로 가면 입구 계단을 피할 수 있습니다. 동굴은 계단으로만 들어갑니다.
+      en: There is an entrance ramp, but the front way has steps, so wheelchairs go in by the toilets. The caves have stairs only.
+      ko: 출입구에 경사로가 있지만 정면은 계단이므로 휠체어는 화장실 쪽으로 들어갑니다. 동굴은 계단으로만 들어갑니다.
     sources: [kto-access-2022, survey-early]
   rentalWheelchair:
     value: yes

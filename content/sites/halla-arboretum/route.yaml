@@ -34,7 +34,7 @@ points:
   - { at: [33.468912, 126.491935] }
   - { at: [33.469051, 126.491904] }
   - { at: [33.469070, 126.491801], row: 49, surface: mat, slope: { reported: sloped, direction: down } }
-  - { at: [33.469100, 126.491409], row: 51, surface: brick, slope: { reported: sloped, direction: down } }
+  - { at: [33.469100, 126.491409], row: 51, surface: brick, slope: { reported: sloped, direction: down }, obstacles: [{ kind: rough, avoidable: true, row: 52, note: { en: Stay on the brick path. The other way down is bumpy stone., ko: 다른 내리막은 울퉁불퉁한 돌길이므로 벽돌 길을 따라갑니다. } }] }
   - { at: [33.469051, 126.491341], row: 56, slope: { reported: sloped, direction: down } }
   - { at: [33.468989, 126.491094], row: 57, slope: { reported: sloped, direction: down } }
   - { at: [33.469014, 126.490953], row: 59, surface: unknown, slope: { degrees: 6, direction: down, lengthM: 90 } }

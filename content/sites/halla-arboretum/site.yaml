@@ -4,8 +4,8 @@ setting: outdoor
 position: [33.470085, 126.491511]
 address: { en: '72 Sumogwon-gil, Jeju City', ko: 제주시 수목원길 72 }
 description:
-  en: Halla Arboretum is a collection of Jeju's native and subtropical plants at the foot of Gwangi Oreum, on the edge of Jeju City. It holds about 1,300 species, and since 2000 it has been an official refuge for endangered ones, rare orchids among them. Local people use its woods for everyday walks, also after dark.
-  ko: 제주 시내 광이오름 자락에 제주 자생식물과 아열대식물을 모아 놓은 수목원입니다. 1,300여 종이 자라며, 2000년부터는 한란 같은 멸종위기 식물을 지키는 보전 기관 역할도 맡고 있습니다. 도민들이 낮에도 밤에도 산책하러 찾는 숲입니다.
+  en: Halla Arboretum is a collection of Jeju's native and subtropical plants at the foot of Gwangi Oreum, on the edge of Jeju City. It holds about 1,300 species, and since 2000 it has been an official refuge for endangered ones, rare orchids among them. Local people come to its woods to unwind, and the trails stay open after dark.
+  ko: 제주 시내 광이오름 자락에 제주 자생식물과 아열대식물을 모아 놓은 수목원입니다. 1,300여 종이 자라며, 2000년부터는 한란 같은 멸종위기 식물을 지키는 보전 기관 역할도 맡고 있습니다. 도민들이 쉬러 찾는 숲으로, 해가 진 뒤에도 산책할 수 있습니다.
 sources: [kto-places-2026]
 phone: { number: 064-710-7575, source: kto-places-2026 }
 hours:

@@ -3,8 +3,8 @@ file: 001-2.csv
 start: { en: Car park, ko: 주차장 }
 end: { en: Pond garden fork, ko: 연못정원 갈림길 }
 coverage:
-  en: The route leaves out the caves (stairs), the subtropical garden (a 7 cm sill) and the wild flower garden (steep and uneven). It stops before the pond garden, whose slopes and gapped flagstones are hard in a wheelchair.
-  ko: 계단이 있는 동굴, 7cm 문턱이 있는 아열대식물원, 가파르고 울퉁불퉁한 산야초원은 경로에서 뺐습니다. 연못정원은 경사가 급하고 판석 틈이 넓어 휠체어로 다니기 어려우므로 그 앞에서 마칩니다.
+  en: The route leaves out the caves (stairs), the subtropical garden (a 7 cm sill) and the wild flower garden (steep and uneven), and stops before the steep, rough pond garden. The 13 m wheelchair link past the caves was not measured. On the way out, go round the souvenir shop, which has steps.
+  ko: 계단이 있는 동굴, 7cm 문턱이 있는 아열대식물원, 가파르고 울퉁불퉁한 산야초원은 뺐고, 경사가 급하고 바닥이 거친 연못정원 앞에서 마칩니다. 동굴을 비켜 가는 휠체어 길 13m는 측정되지 않았습니다. 나갈 때는 계단이 있는 기념품점을 피해 돌아갑니다.
 points:
   - { at: [33.390696, 126.238435], row: 2 }
   - { at: [33.390455, 126.238176] }
@@ -24,6 +24,7 @@ points:
   - { at: [33.388131, 126.239223], row: 50 }
   - { at: [33.388114, 126.239297], row: 92 }
   - { at: [33.388187, 126.239500], row: 94, obstacles: [{ kind: steps, avoidable: true, note: { en: Keep left to pass the cave stairs., ko: 동굴 계단을 피해 왼쪽 길로 갑니다. } }] }
+  # Row 94 sends wheelchairs left and row 118 is the side path to the bonsai. The surveyors went through the caves.
   - { at: [33.388241, 126.239624], row: 118 }
   - { at: [33.388176, 126.239816], row: 121 }
   - { at: [33.388086, 126.239996], row: 123 }

@@ -18,8 +18,8 @@ hours:
 stepFree:
   extent: main
   note:
-    en: A wheelchair way passes the caves and links the palm avenue, bonsai garden and folk village. Expect slopes of up to about 19% and an 8 cm lip at the village.
-    ko: 동굴을 비켜 가는 휠체어 길로 야자수길, 석분재원, 민속마을을 볼 수 있습니다. 최대 약 19%의 경사가 있고 민속마을 입구에는 8cm 턱이 있습니다.
+    en: A wheelchair way bypasses the caves and links the palm avenue, bonsai garden and folk village. Expect slopes of up to about 19%, and an 8 cm lip and uneven slabs at the village.
+    ko: 동굴을 비켜 가는 휠체어 길로 야자수길, 석분재원, 민속마을을 볼 수 있습니다. 최대 약 19%의 경사가 있고 민속마을에는 8cm 턱과 고르지 않은 돌판이 있습니다.
   sources: [kto-access-2022, survey-early]
 obstacle:
   kind: stairs

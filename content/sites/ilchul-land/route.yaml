@@ -3,8 +3,8 @@ file: 030-2.csv
 start: { en: Car park, ko: 주차장 }
 end: { en: Exit sign, ko: 나가는 곳 표지판 }
 coverage:
-  en: Micheon Cave is reached by stairs and is left out. From the exit sign, go back down the entrance path.
-  ko: 계단으로 내려가는 미천굴은 뺐습니다. 나가는 곳 표지판부터는 들어온 길로 내려갑니다.
+  en: Micheon Cave is reached by stairs and is left out. Where the brick path begins, follow the detour drawn here, since straight on is steep. From the exit sign, go back down the 18% entrance path.
+  ko: 계단으로 내려가는 미천굴은 뺐습니다. 벽돌 길이 시작되는 곳에서 직진하면 경사가 심하므로 지도의 우회로를 따라갑니다. 나가는 곳 표지판부터는 들어온 길(약 18%)로 내려갑니다.
 points:
   - { at: [33.381015, 126.842376], row: 3 }
   - { at: [33.381112, 126.842404] }

@@ -21,15 +21,15 @@ obstacle:
   kind: steep
   avoidable: true
   note:
-    en: The paths between the park and the shore deck slope at about 25% to 29%, for 40 to 50 m each.
-    ko: 공원과 해안 데크를 잇는 길은 약 25~29%의 경사가 40~50m씩 이어집니다.
+    en: The entrance nearest the car park starts a 51 m descent of about 25% to the shore, and the way back up from the deck is about 29%. Use the upper path instead.
+    ko: 주차장 쪽 입구에서 해안까지 약 25%의 내리막이 51m 이어지고, 데크에서 올라오는 길은 약 29%입니다. 공원 위쪽 길로 가면 피할 수 있습니다.
   sources: [survey-2020]
 features:
   rampOrLift:
     value: partial
     note:
-      en: The park is entered straight from the pavement. The Sonammeori spring is down 90 steps, and its toilet is also reached by stairs.
-      ko: 인도에서 바로 공원으로 들어갑니다. 소남머리 용천수는 계단 90개 아래에 있고, 그곳 화장실도 계단으로 갑니다.
+      en: The south-west entrance opens off the pavement. The Sonammeori spring is down 90 steps, and its toilet is also reached by stairs.
+      ko: 남서쪽 입구는 인도와 이어집니다. 소남머리 용천수는 계단 90개 아래에 있고, 그곳 화장실도 계단으로 갑니다.
     sources: [survey-2020]
 dependsOnSound: false
 facilities:
@@ -41,8 +41,8 @@ facilities:
     name: { en: Pumping station toilet, ko: 펌프장 옆 공중화장실 }
     position: [33.242167, 126.567764]
     note:
-      en: It is at the foot of a slope of about 25%.
-      ko: 약 25%의 내리막 아래에 있습니다.
+      en: It is at the foot of a slope of about 25%. There are accessible toilets at Cheonjiyeon Falls, about 750 m to the west.
+      ko: 약 25%의 내리막 아래에 있습니다. 서쪽으로 약 750m 떨어진 천지연폭포에 장애인 화장실이 있습니다.
     source: survey-2020
   - kind: toilet
     name: { en: Sonammeori toilet, ko: 소남머리 화장실 }

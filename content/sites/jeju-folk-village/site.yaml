@@ -16,15 +16,15 @@ hours:
 stepFree:
   extent: main
   note:
-    en: The entrance has a ramp and the main path is asphalt, with arrows on the ground. A free road train also goes round.
-    ko: 입구에 경사로가 있고 주 관람로는 화살표가 그려진 아스팔트 길입니다. 무료 관람열차도 다닙니다.
+    en: The entrance has a ramp and the main path is asphalt, with arrows on the ground. A free road train also goes round; ask whether it takes wheelchairs.
+    ko: 입구에 경사로가 있고 주 관람로는 화살표가 그려진 아스팔트 길입니다. 무료 관람열차도 다니며, 휠체어 탑승 여부는 문의하시기 바랍니다.
   sources: [survey-early, kto-access-2022]
 obstacle:
   kind: surface
-  avoidable: true
+  avoidable: false
   note:
-    en: Off the main path, the hamlets have uneven sand, stone lips and gateway ramps of up to about 21%.
-    ko: 주 관람로를 벗어난 마을 안에는 고르지 않은 모랫바닥과 돌턱, 최대 약 21%의 입구 경사로가 있습니다.
+    en: The way among the houses leaves the asphalt for uneven sand, stone lips and gateway ramps of up to about 21%.
+    ko: 가옥을 둘러보려면 아스팔트 길을 벗어나 고르지 않은 모랫바닥과 돌턱, 최대 약 21%의 입구 경사로를 지납니다.
   sources: [survey-early]
 features:
   toilet:
@@ -61,8 +61,8 @@ features:
 support:
   visual:
     note:
-      en: Heritage guides give spoken tours of the exhibits.
-      ko: 전시를 설명해 주는 문화 해설사가 있습니다.
+      en: Heritage guides give spoken tours of the exhibits, and guide dogs are admitted.
+      ko: 전시를 설명해 주는 문화 해설사가 있고 안내견과 함께 들어갈 수 있습니다.
     sources: [kto-access-2022]
   stroller:
     note:

@@ -15,8 +15,8 @@ hours:
 stepFree:
   extent: part
   note:
-    en: The way to the deer enclosure's entrance has no steps, and the exhibition hall has a ramp. Whether the hillside trail has steps is not known.
-    ko: 관찰원 출입구까지 턱이 없고 전시관에는 경사로가 있습니다. 오름 숲길에 계단이 있는지는 확인되지 않았습니다.
+    en: The centre's entrance has no steps, and the exhibition hall has a ramp. Whether the feeding enclosure and the hillside trail have steps is not known.
+    ko: 입구는 턱 없이 들어갈 수 있고 전시관에는 경사로가 있습니다. 먹이 주기 체험장과 오름 숲길에 계단이 있는지는 확인되지 않았습니다.
   sources: [kto-access-2022, visitjeju-2023]
 features:
   toilet:
@@ -35,7 +35,7 @@ features:
     value: yes
     note:
       en: A ramp leads to the exhibition hall, whose door is manual.
-      ko: 전시관 출입구까지 경사로가 있으며 문은 수동입니다.
+      ko: 전시관은 경사로로 들어가며, 문은 손으로 열어야 합니다.
     sources: [kto-access-2022]
   rentalWheelchair:
     value: partial

@@ -28,7 +28,8 @@ points:
   - { at: [33.307144, 126.586364] }
   - { at: [33.307264, 126.586380], row: 34, surface: unknown, slope: { degrees: [7, 11], direction: up, lengthM: 120 } }
   - { at: [33.307451, 126.586070] }
-  - { at: [33.307651, 126.585608], row: 37, slope: { reported: sloped, direction: up } }
+  # Row 40 says that the climb is unbroken from this fork to the cafeteria.
+  - { at: [33.307651, 126.585608], row: 37, slope: { reported: sloped, direction: up, untilRow: 41, row: 40 } }
   - { at: [33.307955, 126.585511], row: 38, slope: { degrees: 11, direction: up } }
   - { at: [33.308326, 126.585095], row: 40, slope: { reported: sloped, direction: up } }
   - { at: [33.309267, 126.584507], row: 41, slope: { degrees: 11, direction: up, lengthM: 20 }, obstacles: [{ kind: rough, note: { en: A drain cover can catch front wheels., ko: 배수구 덮개에 앞바퀴가 낄 수 있습니다. } }] }
@@ -47,7 +48,8 @@ points:
   - { at: [33.308039, 126.583782], row: 56 }
   - { at: [33.307925, 126.583764], row: 57 }
   - { at: [33.307752, 126.583922] }
-  - { at: [33.307562, 126.584204], row: 59, slope: { degrees: 3, lengthM: 50, endsHere: true } }
+  # Row 61 calls this slope a descent.
+  - { at: [33.307562, 126.584204], row: 59, slope: { degrees: 3, direction: down, lengthM: 50, endsHere: true } }
   - { at: [33.307328, 126.584329], row: 61 }
   - { at: [33.307142, 126.584235] }
   - { at: [33.306853, 126.583832], row: 62 }

@@ -16,16 +16,16 @@ hours:
 stepFree:
   extent: main
   note:
-    en: The main circuit, marked with arrows on the ground, has slopes and no reported steps. Many side gardens are gravelled and hard in a wheelchair.
-    ko: 바닥에 화살표가 그려진 주 관람로는 조사된 계단 없이 경사로 이어집니다. 곁길의 정원은 자갈이 많아 휠체어로 다니기 어렵습니다.
+    en: The main circuit, marked with arrows on the ground, has slopes, some gravel and no reported steps. The plum tunnel and many side gardens are gravelled, and some are hard in a wheelchair.
+    ko: 바닥에 화살표가 그려진 주 관람로에는 경사와 일부 자갈 구간이 있고, 조사된 계단은 없습니다. 매실나무 터널과 여러 곁길 정원은 자갈길이며 휠체어로 다니기 어려운 곳도 있습니다.
   sources: [survey-early]
 obstacle:
   kind: steep
   avoidable: false
   note:
-    en: The path to the flower garden climbs for about 120 m at up to 19%, and the way down from the cafeteria reaches about 21%.
-    ko: 꽃의 정원으로 가는 길은 최대 약 19%의 오르막이 120m쯤 이어지고, 카페테리아에서 내려오는 길은 약 21%입니다.
-  sources: [survey-early]
+    en: The path to the flower garden climbs for about 120 m at up to 19%, and the way down from the cafeteria reaches about 21%. An electric train tours the gardens; ask whether it takes wheelchairs.
+    ko: 꽃의 정원으로 가는 길은 최대 약 19%의 오르막이 120m쯤 이어지고, 카페테리아에서 내려오는 길은 약 21%입니다. 정원을 도는 전기 기차에 휠체어가 탈 수 있는지는 문의하시기 바랍니다.
+  sources: [survey-early, kto-places-2026]
 features:
   toilet:
     value: yes

@@ -7,7 +7,7 @@ coverage:
   ko: 동문과 서문, 그리고 15cm와 12cm 턱이 있는 객사 안마당은 뺐습니다.
 points:
   - { at: [33.385137, 126.800776], row: 2 }
-  - { at: [33.385192, 126.801199], row: 5, surface: concrete, obstacles: [{ kind: traffic, note: { en: The way from the car park follows the road., ko: 주차장에서 차도를 따라 이동합니다. } }] }
+  - { at: [33.385192, 126.801199], row: 5, surface: concrete, obstacles: [{ kind: traffic, note: { en: The way from the car park follows the road., ko: 입구로 가는 길은 차와 함께 씁니다. } }] }
   - { at: [33.385340, 126.801421] }
   - { at: [33.385421, 126.801840], row: 6, surface: flagstone, obstacles: [{ kind: rough, note: { en: About 10 m of stone paving before the south gate., ko: 남문 앞 약 10m가 돌바닥입니다. } }] }
   - { at: [33.385581, 126.801979] }

@@ -9,7 +9,7 @@ description:
 sources: [kto-places-2026, kto-access-2022]
 phone: { number: 064-772-3701, source: kto-places-2026 }
 hours:
-  source: kto-hours-2026
+  source: kto-places-2026
   open:
     - { from: '09:00', to: '18:00' }
 stepFree:

@@ -3,8 +3,8 @@ file: 040-2.csv
 start: { en: Car park 2, ko: 2번 주차장 }
 end: { en: Car park 2, ko: 2번 주차장 }
 coverage:
-  en: 'The line inside the museum is approximate. Course 2, towards the thatched houses, is left out: its gravel, broken stone and potholes are hard in a wheelchair.'
-  ko: 박물관 안의 경로는 대략적입니다. 초가 쪽으로 가는 제2코스는 자갈과 불규칙한 돌, 파인 곳 때문에 휠체어로 다니기 어려워 뺐습니다.
+  en: The route uses the museum's lift, and its line is approximate indoors and after the gallery. It leaves out the Mother's Room, which has a 3 cm sill, and Course 2, whose gravel, broken stone and potholes are hard in a wheelchair.
+  ko: 박물관 엘리베이터를 이용하는 경로이며, 실내와 갤러리 이후의 위치는 대략적입니다. 3cm 문턱이 있는 어머니의 방 내부와, 자갈과 불규칙한 돌, 파인 곳 때문에 휠체어로 다니기 어려운 제2코스는 뺐습니다.
 points:
   - { at: [33.448732, 126.661957], row: 2 }
   - { at: [33.448646, 126.661825], row: 6 }
@@ -49,6 +49,7 @@ points:
   - { at: [33.448081, 126.660976], row: 68 }
   - { at: [33.448337, 126.660857], row: 73, slope: { degrees: 4, direction: down, lengthM: 20 } }
   - { at: [33.448569, 126.660837], row: 74 }
+  # Row 76, a photo taken at the same spot, calls this slope a climb.
   - { at: [33.448737, 126.660869], row: 77, slope: { degrees: 10, direction: down, lengthM: 25 } }
   - { at: [33.448767, 126.661005], row: 78 }
   - { at: [33.448675, 126.661199] }

@@ -61,9 +61,9 @@ features:
   restArea:
     value: yes
     note:
-      en: A rest house between the museum and the gallery has seats and a vending machine.
-      ko: 박물관과 갤러리 사이 휴게소에 앉을 자리와 자판기가 있습니다.
-    sources: [survey-early]
+      en: A rest house between the museum and the gallery has seats and a vending machine. The gallery has an indoor lounge.
+      ko: 박물관과 갤러리 사이 휴게소에 앉을 자리와 자판기가 있습니다. 갤러리에는 실내 휴게실이 있습니다.
+    sources: [survey-early, roadview-2022]
 support:
   visual:
     note:

@@ -26,8 +26,8 @@ obstacle:
   kind: stairs
   avoidable: true
   note:
-    en: The Italian garden has stairs only, the Japanese garden has 15 cm steps, and stairs continue above the tower's lift.
-    ko: 이태리정원은 계단뿐이고 일본정원에는 15cm 계단이 있습니다. 전망탑도 엘리베이터에서 내린 뒤 계단이 이어집니다.
+    en: The Italian garden has stairs only, the Japanese garden has 15 cm steps, and the Korean garden's front way has 15 steps. Stairs also continue above the tower's lift.
+    ko: 이태리정원은 계단뿐이고, 일본정원에는 15cm 높이의 계단이, 한국정원 정문 쪽에는 계단 15개가 있습니다. 전망탑도 엘리베이터에서 내린 뒤 계단이 이어집니다.
   sources: [survey-early]
 features:
   toilet:
@@ -76,14 +76,17 @@ facilities:
     name: { en: Toilet near the Korean garden, ko: 일본정원·한국정원 사이 화장실 }
     accessible: true
     position: [33.253596, 126.413882]
+    note:
+      en: Come by the road train's lane on the Japanese garden side. The direct way from the Korean garden has 15 steps.
+      ko: 일본정원 쪽 유람열차 길로 가야 합니다. 한국정원에서 곧장 오는 길에는 계단이 15개 있습니다.
     source: survey-early
   - kind: toilet
     name: { en: Italian garden toilet, ko: 이태리정원 화장실 }
     accessible: false
     position: [33.254143, 126.415133]
     note:
-      en: It is down stairs, and the door is only 58 cm wide.
-      ko: 계단 아래에 있고 문 폭이 58cm에 그칩니다.
+      en: The garden is entered by stairs, and the cubicle door is only 58 cm wide.
+      ko: 정원 입구가 계단이고, 장애인 화장실 문 폭은 58cm에 그칩니다.
     source: survey-early
   - kind: toilet
     name: { en: Train stop toilet, ko: 열차 탑승대 옆 화장실 }
@@ -97,6 +100,6 @@ facilities:
     name: { en: Tower lift, ko: 전망탑 엘리베이터 }
     position: [33.252598, 126.414255]
     note:
-      en: Stairs continue from the top of the lift.
-      ko: 내린 뒤에는 계단이 이어집니다.
+      en: Stairs continue from the top of the lift, and the wheelchair lift there was out of use.
+      ko: 내린 뒤에는 계단이 이어지며, 그곳의 리프트는 사용할 수 없는 상태였습니다.
     source: survey-early
