@@ -1,5 +1,5 @@
 import type { Route, Site, Suit } from '../../src/lib/catalogue';
-import { RAMP_LIMIT_PCT, slopeBand } from '../../src/lib/route/slope';
+import { slopeBand } from '../../src/lib/route/slope';
 import { hindersWheels, isRoughSurface } from '../../src/lib/route/wheels';
 import {
   CAUTIONS,
@@ -14,8 +14,8 @@ import {
 } from '../../src/lib/vocabulary';
 import type { SiteFile } from '../formats/site-file';
 
-/** Twice the ramp limit: beyond it, a companion's push cannot be counted on. */
-const BLOCKING_SLOPE_PCT = 2 * RAMP_LIMIT_PCT;
+/** One in five: beyond it, a companion's push cannot be counted on. */
+const BLOCKING_SLOPE_PCT = 20;
 
 const CAUTION_OF: Partial<Record<MainObstacle | RouteObstacleKind, Caution>> = {
   stairs: 'steps',
@@ -77,9 +77,9 @@ function gatherEvidence(site: SiteFile, cautions: Caution[], share: number): Rec
     stepFree?.companion || cautions.some((caution) => caution !== 'partOnly') || obstacle?.avoidable === false;
   return {
     wheelchair: {
-      enough: rolls,
+      enough: rolls && !cautions.includes('boat'),
       reasons: { stepFree, toilet: has('toilet') },
-      qualifiers: { companion: needsPush, ...extent },
+      qualifiers: { companion: needsPush, ...extent, steep },
     },
     visual: {
       enough: has('brailleOrAudio') || support?.visual,

@@ -32,3 +32,17 @@ export function formatDistance(metres: number): string {
   const rounded = Math.round(metres);
   return rounded < 1000 ? `${rounded} m` : `${(Math.round(metres / 100) / 10).toFixed(1)} km`;
 }
+
+export function nearestFirst<T extends LatLng>(from: LatLng, places: readonly T[]): { place: T; metres: number }[] {
+  return places.map((place) => ({ place, metres: distanceM(from, place) })).sort((a, b) => a.metres - b.metres);
+}
+
+export type Bounds = { west: number; south: number; east: number; north: number };
+
+export function boundsAround(places: readonly LatLng[], marginM: number): Bounds {
+  const lats = places.map(({ lat }) => lat);
+  const lngs = places.map(({ lng }) => lng);
+  const southWest = moveBy({ lat: Math.min(...lats), lng: Math.min(...lngs) }, marginM * Math.SQRT2, 225);
+  const northEast = moveBy({ lat: Math.max(...lats), lng: Math.max(...lngs) }, marginM * Math.SQRT2, 45);
+  return { west: southWest.lng, south: southWest.lat, east: northEast.lng, north: northEast.lat };
+}
