@@ -1,0 +1,5 @@
+import { useServices } from '@/services/context';
+
+export function usePictureUri(path: string): string | undefined {
+  return useServices().api.publicUrl(path);
+}

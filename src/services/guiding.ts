@@ -1,0 +1,3 @@
+export type GuidingServices = object;
+
+export const createGuidingServices = (): GuidingServices => ({});

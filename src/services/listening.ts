@@ -1,0 +1,3 @@
+export type ListeningServices = object;
+
+export const createListeningServices = (): ListeningServices => ({});

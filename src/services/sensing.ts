@@ -1,0 +1,3 @@
+export type SensingServices = object;
+
+export const createSensingServices = (): SensingServices => ({});

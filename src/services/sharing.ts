@@ -1,0 +1,3 @@
+export type SharingServices = object;
+
+export const createSharingServices = (): SharingServices => ({});

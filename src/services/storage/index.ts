@@ -1,0 +1,23 @@
+import { createMMKV } from 'react-native-mmkv';
+import { onOutsideChange } from './outside-change';
+
+/** Small values that last. `set` and `remove` throw when the device refuses. */
+export type Storage = {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+  keys(): string[];
+  /** Fires when another browser tab has written. */
+  onOutsideChange(listener: () => void): void;
+};
+
+export function createStorage(): Storage {
+  const mmkv = createMMKV({ id: 'jeongnang' });
+  return {
+    get: (key) => mmkv.getString(key),
+    set: (key, value) => mmkv.set(key, value),
+    remove: (key) => void mmkv.remove(key),
+    keys: () => mmkv.getAllKeys(),
+    onOutsideChange,
+  };
+}

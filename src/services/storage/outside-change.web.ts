@@ -1,0 +1,3 @@
+export function onOutsideChange(listener: () => void): void {
+  window.addEventListener('storage', listener);
+}

@@ -1,0 +1,3 @@
+export type WatchingServices = object;
+
+export const createWatchingServices = (): WatchingServices => ({});

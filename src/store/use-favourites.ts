@@ -1,0 +1,86 @@
+import * as z from 'zod/mini';
+import type { Site } from '@/lib/catalogue';
+import { readJson } from '@/lib/json';
+import { defineStore, hookFor } from './define-store';
+import { persist } from './persistence';
+import { noticeStore } from './use-notice';
+
+// One key a favourite: two browser tabs never overwrite each other, and a damaged entry harms no other.
+const PREFIX = 'favourite.';
+const keyOf = (siteId: string) => PREFIX + encodeURIComponent(siteId);
+
+/** Keeps the name, so that it outlives its listing. */
+const schema = z.object({
+  siteId: z.string(),
+  savedAt: z.iso.datetime(),
+  name: z.string(),
+  ko: z.optional(z.object({ name: z.optional(z.string()) })),
+});
+
+export type Favourite = z.infer<typeof schema>;
+
+type FavouritesState = {
+  /** Oldest first. */
+  favourites: Favourite[];
+  save(site: Site): boolean;
+  remove(siteId: string): boolean;
+  /** Removes, and offers one Undo for everything removed since the offer appeared. */
+  removeWithUndo(favourite: Favourite, shownName: string): void;
+  withdrawUndo(): void;
+};
+
+const oldestFirst = (favourites: Favourite[]) =>
+  favourites.sort((a, b) => Number(a.savedAt > b.savedAt) - Number(a.savedAt < b.savedAt));
+
+export const favouritesStore = defineStore<FavouritesState>((set, get, services) => {
+  const { storage } = services;
+  const notices = noticeStore(services);
+  let removed: Favourite[] = [];
+
+  const load = () =>
+    oldestFirst(storage.keys().flatMap((key) => (key.startsWith(PREFIX) && readJson(schema, storage.get(key))) || []));
+
+  function add(favourite: Favourite) {
+    if (get().favourites.some(({ siteId }) => siteId === favourite.siteId)) return true;
+    if (!persist(services, keyOf(favourite.siteId), favourite)) return false;
+    set({ favourites: oldestFirst([...get().favourites, favourite]) });
+    return true;
+  }
+
+  function undo() {
+    removed = removed.filter((favourite) => !add(favourite));
+  }
+
+  storage.onOutsideChange(() => set({ favourites: load() }));
+
+  return {
+    favourites: load(),
+    save(site) {
+      // Always after the last one, so that the order holds even if the clock was put back.
+      const afterLast = (Date.parse(get().favourites.at(-1)?.savedAt ?? '') || 0) + 1;
+      const savedAt = new Date(Math.max(Date.now(), afterLast)).toISOString();
+      return add({ siteId: site.id, savedAt, name: site.name, ko: { name: site.ko?.name } });
+    },
+    remove(siteId) {
+      if (!persist(services, keyOf(siteId), undefined)) return false;
+      set({ favourites: get().favourites.filter((favourite) => favourite.siteId !== siteId) });
+      return true;
+    },
+    removeWithUndo(favourite, name) {
+      if (!get().remove(favourite.siteId)) return;
+      removed.push(favourite);
+      notices.getState().show({
+        message: removed.length > 1 ? 'favourite.removedSeveral' : 'favourite.removed',
+        values: { name, total: removed.length },
+        action: { label: 'favourite.undo', run: undo },
+        onDismiss: () => (removed = []),
+      });
+    },
+    withdrawUndo() {
+      removed = [];
+      if (notices.getState().notice?.action?.run === undo) notices.getState().dismiss();
+    },
+  };
+});
+
+export const useFavourites = hookFor(favouritesStore);
