@@ -1,0 +1,45 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import MapIcon from 'lucide-react-native/icons/map';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Signpost from 'lucide-react-native/icons/signpost';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { usePageTitle } from '@/hooks/use-page-title';
+import { useText } from '@/hooks/use-text';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { Screen, ScrollBody } from './screen';
+
+export function NotFoundScreen() {
+  const { t } = useText();
+  usePageTitle(t('errors.notFound'));
+  return (
+    <Screen>
+      <ScrollBody>
+        <EmptyState icon={Signpost} title={t('errors.notFound')} message={t('errors.notFoundHint')}>
+          <Button icon={MapIcon} label={t('common.openMap')} onPress={() => router.dismissTo('/')} />
+        </EmptyState>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const { t } = useText();
+  return (
+    <Screen>
+      <ScrollBody>
+        <EmptyState icon={TriangleAlert} title={t('errors.crash')} message={t('errors.crashHint')}>
+          <Button icon={RotateCw} label={t('common.retry')} onPress={retry} />
+          <Button
+            kind="plain"
+            label={t('common.openMap')}
+            onPress={() => {
+              router.dismissTo('/');
+              void retry();
+            }}
+          />
+        </EmptyState>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+/** Phones have the fonts built in, through the expo-font plugin in app.config.ts. */
+export function loadFonts(): void {}

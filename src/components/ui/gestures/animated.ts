@@ -1,0 +1,2 @@
+export { SlidingPanel } from './sliding-panel';
+export { SwipeAway } from './swipe-away';

@@ -1,0 +1,1 @@
+export { SlidingPanel, SwipeAway } from './animated';
