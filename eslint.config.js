@@ -21,7 +21,17 @@ const layerRules = LAYERS.slice(1).map((layer, index) =>
 );
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'build', 'published', 'android', 'ios', 'test-results', '**/.expo', '**/.cache']),
+  globalIgnores([
+    'src/generated',
+    'dist',
+    'build',
+    'published',
+    'android',
+    'ios',
+    'test-results',
+    '**/.expo',
+    '**/.cache',
+  ]),
   expo,
   {
     // tsc already checks these, and they parse every imported package again.

@@ -1,0 +1,2 @@
+export { AppShell as default } from '@/components/shell/app-shell';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/dead-ends';

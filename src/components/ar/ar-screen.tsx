@@ -1,0 +1,3 @@
+export function ArScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NearestButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyNeedsButton() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyNeedsRow() {
+  return null;
+}

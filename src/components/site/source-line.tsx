@@ -1,0 +1,34 @@
+import { useText } from '@/hooks/use-text';
+import { useGuide } from '@/store/use-catalogue';
+import { Text } from '../ui/text';
+
+/** Who says so, and when. */
+export function SourceLine({ ids }: { ids: readonly (string | undefined)[] }) {
+  const { t, local } = useText();
+  const guide = useGuide();
+  const credits = [...new Set(ids)].flatMap((id) => {
+    const source = id && guide.source(id);
+    if (!source) return [];
+    const year = source.date.slice(0, 4);
+    const date = source.until ? t('source.about', { from: year, to: source.until.slice(0, 4) }) : year;
+    return t('source.credit', { publisher: local(source, 'publisher'), title: local(source, 'title'), date });
+  });
+  if (credits.length === 0) return null;
+  return (
+    <Text variant="caption" tone="muted">
+      {credits.join('\n')}
+    </Text>
+  );
+}
+
+type Noted = { note: string; ko?: { note?: string }; source?: string; otherSources?: string[] };
+
+export function SourcedNote({ fact }: { fact: Noted }) {
+  const { local } = useText();
+  return (
+    <>
+      {fact.note !== '' && <Text>{local(fact, 'note')}</Text>}
+      <SourceLine ids={[fact.source, ...(fact.otherSources ?? [])]} />
+    </>
+  );
+}

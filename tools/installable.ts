@@ -1,0 +1,1 @@
+export async function makeInstallable(_webDir: string): Promise<void> {}

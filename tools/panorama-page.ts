@@ -1,0 +1,3 @@
+export async function bundlePanoramaPage(): Promise<void> {}
+
+export async function writeScriptHashes(_webDir: string): Promise<void> {}
