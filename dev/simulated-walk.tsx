@@ -1,0 +1,3 @@
+export function WalkControls(_props: { onStart(): void }) {
+  return null;
+}
