@@ -10,5 +10,6 @@ points:
   - { at: [33.235277, 126.514416], row: 5 }
   - { at: [33.234935, 126.513965], row: 6, slope: { degrees: 5, direction: up, lengthM: 25, endsHere: true } }
   - { at: [33.234737, 126.51378], row: 7 }
+  # The descent starts 20 m from a waypoint that the file does not identify, so its place is approximate.
   - { at: [33.233988, 126.513631], row: 8, slope: { degrees: 6, direction: down, lengthM: 7 } }
   - { at: [33.233551, 126.512991], row: 9 }

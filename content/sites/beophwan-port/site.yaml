@@ -12,8 +12,8 @@ hours: { source: kto-hours-2026, always: true }
 stepFree:
   extent: main
   note:
-    en: The surveyors recommend about 370 m of seafront, from the diver's statue to the diving experience area. It has no steps, and two slopes of about 9% and 11%.
-    ko: 잠녀상에서 해녀체험장까지 해안 약 370m가 조사단의 추천 구간입니다. 계단은 없고 약 9%와 11% 경사가 한 번씩 있습니다.
+    en: The surveyors recommend about 370 m of seafront, from the diver's statue to the diving experience area. They record no steps, and two slopes of about 9% and 11%.
+    ko: 잠녀상에서 해녀체험장까지 해안 약 370m가 조사단의 추천 구간입니다. 기록된 계단은 없고 약 9%와 11% 경사가 한 번씩 있습니다.
   sources: [survey-2020]
 obstacle:
   kind: steep

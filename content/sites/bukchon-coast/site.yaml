@@ -8,12 +8,17 @@ description:
   ko: 북촌포구에서 환해장성을 지나 해동포구까지 이어지는 마을 해안 길입니다. 앞바다에는 겨울마다 원앙이 모여드는 바위섬 다려도가 떠 있습니다. 1949년 1월 주민 300여 명이 희생된, 제주4·3의 상처가 깊은 마을이기도 합니다.
 sources: [kto-places-2026, survey-2020, visitjeju-2023]
 phone: { number: 064-783-8522, source: visitjeju-2023 }
-hours: { source: kto-hours-2026, always: true }
+hours:
+  source: kto-hours-2026
+  always: true
+  note:
+    en: The village's April 3 memorial trail is listed as always open. No hours are listed for the shore lanes themselves.
+    ko: 북촌리 4·3길이 상시 개방으로 안내되어 있습니다. 해안 길 자체의 이용 시간은 따로 안내되어 있지 않습니다.
 stepFree:
   extent: main
   note:
-    en: The recommended way between the two harbours has no steps, but seven measured slopes. The side path to the Garitdang shrine has gravel and steps.
-    ko: 두 포구를 잇는 추천 코스에는 계단이 없지만 경사 구간이 일곱 곳 있습니다. 가릿당으로 가는 샛길에는 자갈과 계단이 있습니다.
+    en: The recommended way between the two harbours has no recorded steps, but seven measured slopes. The side path to the Garitdang shrine has gravel and steps.
+    ko: 두 포구를 잇는 추천 코스에는 기록된 계단이 없지만 경사 구간이 일곱 곳 있습니다. 가릿당으로 가는 샛길에는 자갈과 계단이 있습니다.
   sources: [survey-2020]
 obstacle:
   kind: steep

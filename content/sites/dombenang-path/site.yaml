@@ -4,8 +4,8 @@ setting: outdoor
 position: [33.240096, 126.531742]
 address: { en: '49 Taepyeong-ro 92beon-gil, Seogwipo', ko: 서귀포시 태평로92번길 49 }
 description:
-  en: This flagstone path on Olle trail 7 runs between trees along the cliffs of Seogwipo's coast. Gaps in the greenery open on to the sea and the islands offshore. The first 410 m from the car park are the stretch meant for wheelchairs.
-  ko: 서귀포의 해안 절벽을 따라 나무 사이로 이어지는 올레 7코스의 판석 길입니다. 초록이 트이는 곳마다 바다와 앞바다의 섬들이 보입니다. 주차장에서 410m까지가 휠체어 구간입니다.
+  en: This flagstone path on Olle trail 7 runs between trees along the cliffs of Seogwipo's coast. Gaps in the greenery open on to the sea and the islands offshore. Its first 410 m are the stretch meant for wheelchairs.
+  ko: 서귀포의 해안 절벽을 따라 나무 사이로 이어지는 올레 7코스의 판석 길입니다. 초록이 트이는 곳마다 바다와 앞바다의 섬들이 보입니다. 산책로의 처음 410m가 휠체어 구간입니다.
 sources: [survey-2021, visitjeju-2023]
 phone: { number: 064-760-4757, source: visitjeju-2023 }
 stepFree:
@@ -18,7 +18,7 @@ obstacle:
   kind: steep
   avoidable: false
   note:
-    en: The path starts with a 2 m slope of about 18%, and several more reach about 14%.
+    en: The path starts with a 2 m slope of about 18%, and several more follow, of up to about 14%.
     ko: 초입에 약 18% 경사가 2m 있고, 그 뒤에도 최대 약 14% 경사가 여러 번 나옵니다.
   sources: [survey-2021]
 features:

@@ -24,6 +24,7 @@ points:
   - { at: [33.458912, 126.309888], row: 19 }
   - { at: [33.458527, 126.309554] }
   - { at: [33.458419, 126.309367] }
+  # Row 20 reads 5 degrees at this same spot. The steeper reading is kept.
   - { at: [33.458397, 126.309186], row: 21, slope: { degrees: 12 } }
   - { at: [33.458314, 126.308931], row: 22, slope: { degrees: 12 } }
   - { at: [33.45828, 126.308875], row: 23, slope: { degrees: 12 } }

@@ -11,8 +11,8 @@ phone: { number: 064-710-3052, source: visitjeju-2023 }
 stepFree:
   extent: main
   note:
-    en: The park paths are block-paved and the farm lanes are asphalt or concrete, with no steps. Where the pavement ends in an 18 cm kerb, use the road.
-    ko: 공원은 보도블록, 농로는 아스팔트와 시멘트 길이며 계단이 없습니다. 인도가 18cm 턱으로 끊기는 곳에서는 차도로 가야 합니다.
+    en: The park paths are block-paved and the farm lanes are asphalt or concrete, with no steps. From the information centre, use the road, because the pavement ends in an 18 cm kerb.
+    ko: 공원은 보도블록, 농로는 아스팔트와 시멘트 길이며 계단이 없습니다. 인도가 18cm 턱으로 끊기니 정보센터 앞에서부터 차도로 가야 합니다.
   sources: [survey-2021]
 obstacle:
   kind: steep
@@ -31,7 +31,7 @@ features:
   parking:
     value: yes
     note:
-      en: There are two bays in the seafront car park, which is laid with grass blocks.
+      en: There are two bays in the car park by the kayak landing, which is laid with grass blocks.
       ko: 투명카약 주차장에 2면이 있으며 바닥은 잔디 블록입니다.
     sources: [survey-2021]
   rentalWheelchair:
@@ -54,12 +54,12 @@ recommended:
 dependsOnSound: false
 facilities:
   - kind: parking
-    name: { en: Seafront car park, ko: 투명카약 주차장 }
+    name: { en: Kayak landing car park, ko: 투명카약 주차장 }
     accessible: true
     position: [33.563878, 126.778958]
     source: survey-2021
   - kind: parking
-    name: { en: Second car park, ko: 카페 앞 주차장 }
+    name: { en: Car park by the cafe, ko: 카페 앞 주차장 }
     accessible: false
     position: [33.563453, 126.778307]
     source: survey-2021

@@ -14,7 +14,8 @@ points:
   - { at: [33.245044, 126.563341], row: 7 }
   - { at: [33.245283, 126.563403], row: 8 }
   - { at: [33.245368, 126.563689], row: 9 }
-  - { at: [33.245467, 126.564255], row: 10, slope: { degrees: [9, 10], direction: up } }
+  # Jeju Province's written report gives this reading for the climb to the museum, whose entrance is row 11.
+  - { at: [33.245467, 126.564255], row: 10, slope: { degrees: [9, 10], direction: up, untilRow: 11 } }
   - { at: [33.245613, 126.564204], row: 11 }
   - { at: [33.245686, 126.564215], row: 16, slope: { degrees: [9, 10], direction: up, untilRow: 17 } }
   - { at: [33.246629, 126.564169], row: 17 }

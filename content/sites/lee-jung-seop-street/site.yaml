@@ -27,14 +27,14 @@ features:
     value: partial
     conflict: true
     note:
-      en: The surveyors found none on the street and suggest Jeongbang-dong community centre. A 2022 listing points to the one inside the art museum.
-      ko: 현장 조사는 거리에 장애인 화장실이 없다며 정방동 주민센터를 권합니다. 2022년 자료는 미술관 안의 화장실을 안내합니다.
-    sources: [survey-2021, kto-access-2022]
+      en: The surveyors found none on the street and suggest Jeongbang-dong community centre. A 2022 listing points to the one inside the art museum, which has its own hours and closed days.
+      ko: 현장 조사는 거리에 장애인 화장실이 없다며 정방동 주민센터를 권합니다. 2022년 자료는 미술관 안의 화장실을 안내하는데, 미술관은 관람 시간과 휴관일이 따로 있습니다.
+    sources: [survey-2021, kto-access-2022, kto-places-2026]
   parking:
     value: yes
     note:
-      en: There are two bays in the art museum's main car park and one beside the museum.
-      ko: 이중섭미술관 전용 주차장에 2면, 미술관 옆 주차장에 1면이 있습니다.
+      en: There are two bays in the art museum's main car park, one beside the museum and one at Jeongbang-dong community centre.
+      ko: 이중섭미술관 전용 주차장에 2면, 미술관 옆 주차장과 정방동 주민센터에 1면씩 있습니다.
     sources: [survey-2021, kto-access-2022]
   rampOrLift:
     value: partial
@@ -49,6 +49,12 @@ recommended:
   hearing: yes
   senior: yes
   stroller: companion
+support:
+  stroller:
+    note:
+      en: The community centre toilet has an infant seat but no changing table.
+      ko: 정방동 주민센터 화장실에 영유아 거치대가 있고 기저귀 교환대는 없습니다.
+    sources: [survey-2021]
 dependsOnSound: false
 facilities:
   - kind: parking
@@ -62,13 +68,18 @@ facilities:
     position: [33.245986, 126.564661]
     note: { en: The alley leading off it has stairs., ko: 골목으로 빠지는 길은 계단입니다. }
     source: survey-2021
+  - kind: parking
+    name: { en: Jeongbang-dong community centre parking, ko: 정방동 주민센터 주차장 }
+    accessible: true
+    position: [33.245775, 126.565494]
+    source: survey-2021
   - kind: toilet
     name: { en: Jeongbang-dong community centre toilet, ko: 정방동 주민센터 화장실 }
     accessible: true
     position: [33.245775, 126.565494]
     note:
-      en: Unisex, with an automatic door. Its hours are not recorded.
-      ko: 남녀 공용이며 자동문입니다. 개방 시간은 확인되지 않았습니다.
+      en: Unisex, with an automatic door and under 50 cm of space on either side of the toilet. Its hours are not recorded.
+      ko: 남녀 공용에 자동문이며, 변기 양옆 공간은 각각 50cm가 안 됩니다. 개방 시간은 확인되지 않았습니다.
     source: survey-2021
   - kind: toilet
     name: { en: Information centre toilet, ko: 종합안내소 화장실 }

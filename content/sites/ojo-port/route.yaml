@@ -11,6 +11,7 @@ points:
   - { at: [33.461197, 126.915414], row: 4, slope: { reported: sloped, direction: up } }
   - { at: [33.46124, 126.915578], row: 5, slope: { reported: sloped, direction: up } }
   - { at: [33.461696, 126.916466], row: 6 }
+  # Rows 7 and 9 are cafes, so their steps are taken to be at the doors and not on the lane.
   - { at: [33.461756, 126.916966], row: 7 }
   - { at: [33.462127, 126.917714], row: 8, obstacles: [{ kind: rough, note: { en: A shoe-disinfecting post stood here when surveyed., ko: 조사 당시 이곳에 발 소독 초소가 있었습니다. } }] }
   - { at: [33.463428, 126.920597], row: 9 }

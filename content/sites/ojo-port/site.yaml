@@ -12,8 +12,8 @@ hours: { source: kto-hours-2026, always: true }
 stepFree:
   extent: part
   note:
-    en: The lane from the village to the stone bridge by Siksanbong, about 650 m, has no steps. It starts on gravel, with an unmeasured climb.
-    ko: 마을에서 식산봉 앞 돌다리까지 약 650m에는 계단이 없습니다. 출발점은 자갈 바닥이고, 경사도를 알 수 없는 오르막이 있습니다.
+    en: No steps are recorded on the 650 m lane from the village to the stone bridge by Siksanbong, though its two cafes have them. It starts on gravel, with an unmeasured climb.
+    ko: 마을에서 식산봉 앞 돌다리까지 약 650m에는 길가 카페 두 곳 말고는 기록된 계단이 없습니다. 출발점은 자갈 바닥이고, 경사도를 알 수 없는 오르막이 있습니다.
   sources: [survey-2020]
 obstacle:
   kind: stairs

@@ -12,7 +12,9 @@ phone: { number: 064-762-2190, source: visitjeju-2023 }
 hours:
   source: kto-places-2026
   always: true
-  note: { en: These are the hours of the Jongdal shore road., ko: 종달리 해안도로 기준입니다. }
+  note:
+    en: These are the listed hours of the Jongdal shore road, which the section joins after the village.
+    ko: 마을을 지나 접어드는 종달리 해안도로의 이용 시간입니다.
 stepFree:
   extent: main
   note:
@@ -30,8 +32,8 @@ features:
   toilet:
     value: no
     note:
-      en: None on the surveyed stretch or in the village office. Use the one outside the Udo ferry waiting room at Jongdal Port, whose door is 75 cm wide.
-      ko: 조사 구간과 종달리사무소에는 없습니다. 종달항 우도 도항선 대합실 바깥의 화장실(문 폭 75cm)을 이용하세요.
+      en: None on the surveyed stretch or in the village office. The one outside the Udo ferry waiting room at Jongdal Port, about 1 km from the start, has no sign, a 75 cm door and a 3 m ramp of up to about 11%.
+      ko: 조사 구간과 종달리사무소에는 없습니다. 출발점에서 약 1km 떨어진 종달항 우도 도항선 대합실 바깥 화장실은 안내 표지가 없고, 문 폭이 75cm이며 최대 약 11% 경사로 3m를 지납니다.
     sources: [survey-2021]
   parking:
     value: no

@@ -10,9 +10,11 @@ description:
 sources: [kto-places-2026, olle-2026]
 phone: { number: 064-794-7130, source: kto-places-2026 }
 hours:
-  source: kto-hours-2026
+  source: kto-places-2026
   always: true
-  note: { en: Check the ferry times before you go., ko: 여객선 운항 시간을 미리 확인하세요. }
+  note:
+    en: 'The island is always open, but the ferry company''s hours are 08:00 to 17:00. Check the sailings before you go.'
+    ko: '섬은 상시 개방이지만 여객선 운영 시간은 08:00~17:00입니다. 운항 시간표를 미리 확인하세요.'
 stepFree:
   extent: main
   note:

@@ -2,14 +2,20 @@ source: survey-2020
 file: olle-wheelchair.csv
 start: { en: Sagye Port, ko: 사계포구 }
 end: { en: Songaksan car park, ko: 송악산 주차장 }
+coverage:
+  en: The whole section was surveyed in 2020. The lips, the sand and the advice to use the cycle lane come from a 2021 survey, which covers only the first 600 m.
+  ko: 전 구간은 2020년에 조사되었습니다. 턱과 모래, 자전거 도로 안내는 처음 600m만 다룬 2021년 조사에 따른 것입니다.
 points:
-  - { at: [33.228003, 126.305552], row: 32 }
-  - { at: [33.227915, 126.305181], row: 31 }
-  - { at: [33.227898, 126.304892], row: 30 }
-  - { at: [33.22743, 126.303033], row: 29, obstacles: [{ kind: narrow, widthCm: 160 }] }
+  - { at: [33.228044, 126.305648], row: 2, survey: { source: survey-2021, file: 제주특별자치도_사계마을과형제해안로_무장애여행위치정보.csv } }
+  - { at: [33.227943, 126.305424], row: 4, obstacles: [{ kind: lip, heightCm: 4 }] }
+  - { at: [33.227988, 126.30515], row: 5, obstacles: [{ kind: lip, heightCm: 3, note: { en: At the pedestrian crossing., ko: 횡단보도 앞입니다. } }] }
+  - { at: [33.22796, 126.304924], row: 6 }
+  # This row's 18 degree ramp leads to a dead end. Jeju Province's written report sends wheelchairs along the cycle lane.
+  - { at: [33.227926, 126.304766], row: 7, obstacles: [{ kind: traffic, note: { en: Keep to the cycle lane. The sea-wall pavement starts with a ramp of about 32% and has no other way down., ko: 자전거 도로로 가세요. 방파제 옆 인도는 약 32% 경사로로 시작하고 달리 내려올 곳이 없습니다. } }] }
+  - { at: [33.22743, 126.303033], row: 29, survey: { source: survey-2020, file: olle-wheelchair.csv }, obstacles: [{ kind: narrow, widthCm: 160 }] }
   - { at: [33.227237, 126.302166], row: 28 }
-  - { at: [33.225594, 126.299998], row: 27 }
-  - { at: [33.225167, 126.299682], row: 26 }
+  - { at: [33.225633, 126.300009], row: 11, survey: { source: survey-2021, file: 제주특별자치도_사계마을과형제해안로_무장애여행위치정보.csv }, obstacles: [{ kind: rough, note: { en: Sand by the crossing can trap a wheel., ko: 횡단보도 앞 모래에 바퀴가 빠질 수 있습니다. } }] }
+  - { at: [33.225167, 126.299682], row: 26, survey: { source: survey-2020, file: olle-wheelchair.csv } }
   - { at: [33.224821, 126.299062], row: 25 }
   - { at: [33.223171, 126.296115], row: 23, surface: mat, slope: { reported: sloped }, obstacles: [{ kind: narrow, widthCm: 110, note: { en: Coir matting on a slight incline., ko: 야자 매트가 깔려 있고 약간 비탈집니다. } }] }
   - { at: [33.222918, 126.295707], row: 22, surface: unknown }

@@ -6,6 +6,7 @@ points:
   - { at: [33.389918, 126.235537], row: 35 }
   - { at: [33.389734, 126.235885], row: 36 }
   - { at: [33.388127, 126.233358], row: 37 }
+  # That cars use the shore lane is from Jeju Province's written report.
   - { at: [33.389071, 126.23273], row: 38, obstacles: [{ kind: rough, note: { en: Speed hump., ko: 과속방지턱이 있습니다. } }, { kind: traffic, note: { en: 'There is no pedestrian crossing here, and cars use the shore lane.', ko: 횡단보도가 없고 해안 길에도 차가 다닙니다. } }] }
   - { at: [33.389224, 126.231096], row: 39 }
   - { at: [33.388956, 126.231104], row: 40 }

@@ -12,9 +12,12 @@ phone: { number: 064-762-2190, source: visitjeju-2023 }
 hours:
   source: kto-places-2026
   always: true
-  note: { en: These are the hours of Geumneung Beach and its harbour., ko: 금능해수욕장과 금능포구 기준입니다. }
+  note:
+    en: Geumneung Beach and its harbour are listed as always open. No hours are listed for the trail itself.
+    ko: 금능해수욕장과 금능포구가 상시 개방으로 안내되어 있습니다. 올레길 자체의 이용 시간은 따로 안내되어 있지 않습니다.
 stepFree:
   extent: main
+  companion: true
   note:
     en: Shore and village lanes run the whole way without steps. Jeju Olle rates it two out of three for wheelchair difficulty.
     ko: 해안 길과 마을 길이 계단 없이 끝까지 이어집니다. 제주올레의 휠체어 난이도는 3단계 중 2단계입니다.

@@ -3,8 +3,8 @@ file: 제주특별자치도_어영소공원~용두암(비행기이착륙포토�
 start: { en: Yongdam Leports Park car park, ko: 용담레포츠공원 주차장 }
 end: { en: Malmeori salt rocks, ko: 말머리 소금빌레 }
 coverage:
-  en: This is about 850 m of the 5 km section. A separate stretch at Eoyeong Park, with gaps between its flagstones, was also surveyed, but the road between the two was not.
-  ko: 5km 구간 중 약 850m입니다. 판석 틈새가 많은 어영공원 일대도 따로 조사되었으나, 두 곳을 잇는 길은 조사되지 않았습니다.
+  en: This is about 850 m of the 5 km section. Eoyeong Park, with gaps between its flagstones, and about 600 m of pavement by Dodubong were surveyed separately, but the road between these stretches was not.
+  ko: 5km 구간 중 약 850m입니다. 판석 틈새가 많은 어영공원 일대와 도두봉 옆 보도 약 600m도 따로 조사되었으나, 그 사이를 잇는 길은 조사되지 않았습니다.
 points:
   - { at: [33.517962, 126.499573], row: 2 }
   - { at: [33.517452, 126.500276], row: 12 }

@@ -9,9 +9,15 @@ description:
   ko: 제주공항 옆 해안도로를 따라 도두봉 아래에서 용연다리까지 5km를 잇는 올레 휠체어 구간입니다. 용담레포츠공원 근처에서는 착륙하는 비행기가 머리 바로 위를 지납니다. 어영공원에는 시가 적힌 방호벽과, 돌하르방과 맞바꾸어 독일에서 온 로렐라이 요정상이 있습니다.
 sources: [olle-2026, kto-places-2026, survey-2021]
 phone: { number: 064-762-2190, source: visitjeju-2023 }
-hours: { source: kto-places-2026, always: true }
+hours:
+  source: kto-places-2026
+  always: true
+  note:
+    en: These are the listed hours of the Yongdam shore road, between Dodubong and Yongduam.
+    ko: 도두봉과 용두암을 잇는 용담해안도로의 이용 시간입니다.
 stepFree:
   extent: main
+  companion: true
   note:
     en: The seafront pavement has no steps on the surveyed stretches, though the Eoyeong Park lookout has six. Jeju Olle rates it two out of three for wheelchair difficulty.
     ko: 조사된 해안 보도에는 계단이 없고, 어영공원 전망대에는 계단 6개가 있습니다. 제주올레의 휠체어 난이도는 3단계 중 2단계입니다.
@@ -20,8 +26,8 @@ obstacle:
   kind: steep
   avoidable: false
   note:
-    en: About 650 m east of the Leports Park, the pavement dips and rises at up to about 18%, a metre each way. The salt rocks beyond are unpaved.
-    ko: 레포츠공원에서 동쪽으로 약 650m 지점에서 보도가 최대 약 18%로 1m씩 내려갔다 올라옵니다. 그 너머 소금빌레는 비포장입니다.
+    en: About 650 m east of the Leports Park, the pavement dips and rises at up to about 18%, a metre each way. The salt rocks beyond are unpaved, and a wheelchair user needs help there.
+    ko: 레포츠공원에서 동쪽으로 약 650m 지점에서 보도가 최대 약 18%로 1m씩 내려갔다 올라옵니다. 그 너머 소금빌레는 비포장이라 휠체어에 도움이 필요합니다.
   sources: [survey-2021]
 features:
   toilet:
@@ -49,7 +55,7 @@ features:
     note:
       en: Eoyeong Park has benches and a pergola. The sea-view rest stop at Malmeori is laid with coir matting.
       ko: 어영공원에 벤치와 파고라가 있습니다. 바다가 보이는 말머리 쉼터는 바닥이 야자 매트입니다.
-    sources: [survey-2021, survey-2020]
+    sources: [survey-2021, survey-2020, kto-places-2026]
 recommended:
   source: survey-2021
   wheelchair: companion

@@ -3,8 +3,8 @@ file: 026-2.csv
 start: { en: Sehwa 2-ri Haenyeo House, ko: 세화2리 해녀의집 }
 end: { en: Haevichi Hotel, ko: 해비치호텔 앞 }
 coverage:
-  en: The survey stops at the Haevichi Hotel, about 400 m short of Dangke Port. It took no slope readings.
-  ko: 당케포구를 약 400m 앞둔 해비치호텔 앞까지만 조사되었습니다. 경사는 기록되지 않았습니다.
+  en: The survey covers about 4.9 km of the 5.5 km section and stops at the Haevichi Hotel, short of Dangke Port. It records no slope readings.
+  ko: 5.5km 구간 중 당케포구에 못 미친 해비치호텔 앞까지 약 4.9km만 조사되었습니다. 경사는 기록되지 않았습니다.
 points:
   - { at: [33.303686, 126.806299], row: 9 }
   - { at: [33.30341, 126.806379], row: 10 }

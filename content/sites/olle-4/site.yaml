@@ -9,7 +9,12 @@ description:
   ko: 당케포구와 세화2리 해녀의집 사이 해안도로 5.5km로, 올레 휠체어 구간 가운데 가장 깁니다. 표선 백사장 옆 당케포구는 할망당에서 이름을 얻은 포구로 하얀 등대가 서 있습니다. 길가 곳곳에 작은 주차장이 있어 일부만 골라 걷기에도 좋습니다.
 sources: [olle-2026, kto-places-2026, survey-early]
 phone: { number: 064-762-2190, source: visitjeju-2023 }
-hours: { source: kto-places-2026, always: true }
+hours:
+  source: kto-places-2026
+  always: true
+  note:
+    en: These are the listed hours of the Pyoseon to Sehwa shore road, which the section follows.
+    ko: 이 구간이 따라가는 표선세화해안도로의 이용 시간입니다.
 stepFree:
   extent: main
   note:
@@ -20,15 +25,15 @@ features:
   toilet:
     value: partial
     note:
-      en: About halfway, inside the Ocean and Fisheries Research Institute, so it depends on the building being open. The outdoor block there is not accessible.
-      ko: 중간쯤에 있는 해양수산연구원 건물 안에 있어 건물이 열려 있어야 쓸 수 있습니다. 바깥 화장실에는 장애인용 칸이 없습니다.
-    sources: [survey-early]
+      en: About halfway there is one inside the Ocean and Fisheries Research Institute, whose hours are not recorded; its outdoor block has none. Near the Dangke end, use the one in the Pyoseon Beach car park.
+      ko: 중간쯤의 해양수산연구원 건물 안에 있으나 개방 시간은 확인되지 않았고, 바깥 화장실에는 장애인용 칸이 없습니다. 당케포구 쪽에서는 표선해수욕장 주차장 화장실을 이용하세요.
+    sources: [survey-early, survey-2021]
   parking:
     value: yes
     note:
-      en: There are accessible bays, but which of the car parks along the road has them is not recorded.
-      ko: 장애인 주차구역이 있습니다. 다만 길가 주차장 중 어느 곳인지는 확인되지 않았습니다.
-    sources: [kto-access-2022]
+      en: Accessible bays are listed for the trail, but not where they are. None is recorded in the small roadside car parks.
+      ko: 장애인 주차구역이 있다고 안내되어 있으나 위치는 알 수 없습니다. 길가의 작은 주차장에서는 확인되지 않았습니다.
+    sources: [kto-access-2022, survey-early]
   rampOrLift:
     value: yes
     note: { en: The way on to the trail has no step., ko: 길 입구에 단차가 없습니다. }
@@ -47,6 +52,13 @@ support:
     sources: [kto-access-2022]
 dependsOnSound: false
 facilities:
+  - kind: parking
+    name: { en: Accessible parking, ko: 장애인 주차구역 }
+    accessible: true
+    note:
+      en: Its place along the trail is not recorded, so it may be far from this pin.
+      ko: 코스의 어디에 있는지 확인되지 않아 표시된 위치와 멀 수 있습니다.
+    source: kto-access-2022
   - kind: parking
     name: { en: Haenyeo House car park, ko: 세화2리 해녀의집 주차장 }
     position: [33.30341, 126.806379]

@@ -6,6 +6,7 @@ coverage:
   en: The survey covers about 1 km at the eastern end of the 2.4 km section. The way from Secheon Port to Wimi Port was not surveyed.
   ko: 2.4km 구간 중 동쪽 약 1km만 조사되었습니다. 세천포구에서 위미항까지는 조사되지 않았습니다.
 points:
+  # The paving is from Jeju Province's written report.
   - { at: [33.269546, 126.674181], row: 2, surface: paved }
   - { at: [33.269112, 126.67441], row: 3, slope: { degrees: [5, 6], direction: up, untilRow: 4 } }
   - { at: [33.268864, 126.674252], row: 4, slope: { degrees: [4, 6], direction: down, untilRow: 5 } }

@@ -9,7 +9,12 @@ description:
   ko: 국립수산과학원에서 위미항까지 포근한 남쪽 해안 2.4km를 따라가는 올레 휠체어 구간입니다. 도중에 만나는 자그마한 세천포구는 물이 맑고 잔잔하며, 곁에 해녀 탈의장이 있습니다. 앞바다에는 납작한 지귀도가 떠 있고 두 포구 모두 해넘이로 이름났습니다.
 sources: [olle-2026, survey-2021, kto-places-2026]
 phone: { number: 064-762-2190, source: visitjeju-2023 }
-hours: { source: kto-hours-2026, always: true }
+hours:
+  source: kto-hours-2026
+  always: true
+  note:
+    en: Secheon Port is listed as always open. No hours are listed for the trail itself.
+    ko: 세천포구가 상시 개방으로 안내되어 있습니다. 올레길 자체의 이용 시간은 따로 안내되어 있지 않습니다.
 stepFree:
   extent: main
   note:

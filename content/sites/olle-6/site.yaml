@@ -13,13 +13,13 @@ hours:
   source: kto-places-2026
   always: true
   note:
-    en: These are the hours of Soesokkak and Bomok Port, at either end.
-    ko: 양 끝의 쇠소깍과 보목포구 기준입니다.
+    en: Soesokkak and Bomok Port, at either end, are listed as always open. No hours are listed for the road between them.
+    ko: 양 끝의 쇠소깍과 보목포구가 상시 개방으로 안내되어 있습니다. 그 사이 길의 이용 시간은 따로 안내되어 있지 않습니다.
 stepFree:
   extent: main
   note:
-    en: The section follows the shore road, with no step at the entrance or on the surveyed Bomok end. Jeju Olle rates it two out of three for wheelchair difficulty.
-    ko: 해안도로를 따라가며, 입구와 보목포구 쪽 조사 구간에 계단이 없습니다. 제주올레의 휠체어 난이도는 3단계 중 2단계입니다.
+    en: The entrance has no step, and none is recorded on the surveyed 900 m at the Bomok end. Jeju Olle rates it two out of three for wheelchair difficulty.
+    ko: 입구에 단차가 없고, 보목포구 쪽 조사 구간 약 900m에도 기록된 계단이 없습니다. 제주올레의 휠체어 난이도는 3단계 중 2단계입니다.
   sources: [kto-access-2022, survey-2020, olle-2026]
 obstacle:
   kind: traffic

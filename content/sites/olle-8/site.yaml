@@ -9,12 +9,6 @@ description:
   ko: 용천수가 솟는 논짓물에서 서쪽 대평포구까지 해안 3.4km를 따라가는 올레 휠체어 구간입니다. 도중의 예래포구에는 일본에서 자수성가한 마을 사람이 세웠다는 하얀 등대가 있습니다. 길 끝 대평포구는 원나라로 제주마를 실어 보내던 곳으로, 곁에 박수기정 절벽이 솟아 있습니다.
 sources: [olle-2026, kto-places-2026, visitjeju-2023]
 phone: { number: 064-762-2190, source: visitjeju-2023 }
-hours:
-  source: kto-places-2026
-  always: true
-  note:
-    en: 'These are the hours of Yerae and Daepyeong ports. The Nonjitmul pools open from 08:00 to 19:00.'
-    ko: '예래포구와 대평포구 기준입니다. 논짓물은 08:00~19:00에 이용할 수 있습니다.'
 stepFree:
   extent: main
   note:

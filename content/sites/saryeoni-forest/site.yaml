@@ -22,6 +22,13 @@ stepFree:
     en: The barrier-free paths at the Bulgeun Oreum entrance lead into the cedars without steps. This does not cover the long trail through the forest.
     ko: 붉은오름 입구의 무장애나눔길로 계단 없이 삼나무 숲에 들어갈 수 있습니다. 숲을 가로지르는 긴 탐방로는 해당하지 않습니다.
   sources: [survey-2020, kto-access-2022]
+obstacle:
+  kind: surface
+  avoidable: true
+  note:
+    en: Keep to the barrier-free paths. The long trail has volcanic gravel, a drain that can catch a wheel, and a climb of about 14% for 70 to 80 m.
+    ko: 무장애나눔길로만 다니세요. 긴 탐방로에는 화산송이 자갈길과 바퀴가 빠질 수 있는 배수로, 약 14% 오르막 70~80m가 있습니다.
+  sources: [survey-early]
 features:
   toilet:
     value: yes

@@ -13,7 +13,9 @@ points:
   - { at: [33.341256, 126.85264], row: 6 }
   - { at: [33.340863, 126.853065], row: 7 }
   - { at: [33.33981, 126.85483], row: 8 }
-  - { at: [33.339597, 126.855406], row: 9 }
-  - { at: [33.340101, 126.856887], row: 11, slope: { degrees: 8, direction: up, lengthM: 81, row: 12 } }
-  - { at: [33.340209, 126.857082], row: 12 }
+  # Rows 9 and 10 are a side trip that the surveyors do not recommend. Row 14 is on their way back.
+  - { at: [33.339806, 126.855035], row: 14 }
+  - { at: [33.340101, 126.856887], row: 11 }
+  # The stated 81 m is kept, though the start and end rows are only 22 m apart.
+  - { at: [33.340209, 126.857082], row: 12, slope: { degrees: 8, direction: up, lengthM: 81, endsHere: true } }
   - { at: [33.340919, 126.858209], row: 13 }

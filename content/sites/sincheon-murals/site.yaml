@@ -12,23 +12,17 @@ hours: { source: kto-hours-2026, always: true }
 stepFree:
   extent: main
   note:
-    en: The recommended way through the mural lanes to the harbour has no steps. Near the start, the footway is 110 cm wide and often has cars parked on it.
-    ko: 벽화 골목을 지나 포구까지 가는 추천 코스에는 계단이 없습니다. 초입의 보행로는 폭 110cm이고 차가 세워져 있을 때가 많습니다.
+    en: The recommended way through the mural lanes to the harbour has no recorded steps. Near the start, the footway is 110 cm wide and often has cars parked on it.
+    ko: 벽화 골목을 지나 포구까지 가는 추천 코스에는 기록된 계단이 없습니다. 초입의 보행로는 폭 110cm이고 차가 세워져 있을 때가 많습니다.
   sources: [survey-2020]
 obstacle:
   kind: steep
-  avoidable: true
+  avoidable: false
   note:
-    en: Beyond the murals, the way to the lighthouse climbs at about 14% for 81 m.
-    ko: 벽화 구간을 지나 등대로 가는 길에 약 14% 오르막이 81m 있습니다.
+    en: Beyond the murals, the way to the lighthouse climbs at about 14% for up to 81 m. You can see the murals and turn back before it.
+    ko: 벽화 구간을 지나 등대로 가는 길에 약 14% 오르막이 최대 81m 있습니다. 벽화만 보고 그 앞에서 돌아올 수 있습니다.
   sources: [survey-2020]
 features:
-  toilet:
-    value: no
-    note:
-      en: None is recorded in the village. The surveyors suggest Pyoseon Library, about 2.5 km away.
-      ko: 마을 안에는 확인된 곳이 없습니다. 조사단은 약 2.5km 떨어진 표선도서관을 대신 안내합니다.
-    sources: [survey-2020]
   restArea:
     value: yes
     note:
@@ -44,6 +38,14 @@ facilities:
   - kind: toilet
     name: { en: Fishing co-operative toilet, ko: 신천리 어촌계 화장실 }
     position: [33.339597, 126.855406]
+    source: survey-2020
+  - kind: toilet
+    name: { en: Pyoseon Library toilet, ko: 표선도서관 화장실 }
+    accessible: true
+    position: [33.323721, 126.839127]
+    note:
+      en: The surveyors' suggestion for visitors to Sincheon, about 2.5 km away. Its hours are not recorded.
+      ko: 조사단이 신천리 방문객에게 대신 안내하는 곳으로, 마을에서 약 2.5km 떨어져 있습니다. 개방 시간은 확인되지 않았습니다.
     source: survey-2020
   - kind: rest
     name: { en: Pavilion by the hydrangea mural, ko: 수국 벽화 앞 정자 }

@@ -4,8 +4,8 @@ setting: outdoor
 position: [33.236658, 126.388322]
 address: { en: 'Haye-dong, Seogwipo', ko: 서귀포시 하예동 }
 description:
-  en: A quiet shore lane of about a kilometre leads east from Nonjitmul to Gaetkkak Bridge, on Olle trail 8. At Nonjitmul a strong spring rises so near the sea that it was no use for farming or drinking, and it now fills a bathing pool. A rest stop with a view lies a little past halfway.
-  ko: 논짓물에서 동쪽 갯깍다리까지 1km가량 이어지는 올레 8코스의 한적한 해안 길입니다. 논짓물은 바다에 바짝 붙어 솟는 탓에 농사에도 식수로도 쓰지 못하던 샘으로, 지금은 물놀이터가 되었습니다. 길의 절반을 조금 지나면 전망 좋은 쉼터가 나옵니다.
+  en: A shore lane of about a kilometre leads east from Nonjitmul to Gaetkkak Bridge, on Olle trail 8. At Nonjitmul a strong spring rises so near the sea that it was no use for farming or drinking, and it now fills a bathing pool. A rest stop with a view lies a little past halfway.
+  ko: 논짓물에서 동쪽 갯깍다리까지 1km가량 이어지는 올레 8코스의 해안 길입니다. 논짓물은 바다에 바짝 붙어 솟는 탓에 농사에도 식수로도 쓰지 못하던 샘으로, 지금은 물놀이터가 되었습니다. 길의 절반을 조금 지나면 전망 좋은 쉼터가 나옵니다.
 sources: [visitjeju-2023, survey-2020, kto-places-2026]
 stepFree:
   extent: main
