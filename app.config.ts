@@ -38,7 +38,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production' }, sitemap: false }],
+    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     [
       'expo-splash-screen',

@@ -11,5 +11,6 @@ module.exports = {
   version,
   platforms: ['ios', 'android', 'web'],
   web: { favicon: '../assets/images/favicon.png' },
+  plugins: [['expo-router', { asyncRoutes: { web: true } }]],
   experiments: { reactCompiler: true },
 };

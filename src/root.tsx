@@ -3,10 +3,8 @@ import type { ReactNode } from 'react';
 import { loadFonts } from '@/components/shell/fonts';
 import { Providers } from '@/components/shell/providers';
 import type { Services } from '@/services';
+import { routes } from './routes';
 import './global.css';
-
-// The import mode follows `asyncRoutes` in app.config.ts: lazy in a browser, all at once on a phone.
-const routes = require.context('./app', true, /\.tsx$/, process.env.EXPO_ROUTER_IMPORT_MODE as 'sync' | 'lazy');
 
 loadFonts();
 
