@@ -63,7 +63,12 @@ type Evidence = {
   qualifiers?: Partial<Record<SuitQualifier, unknown>>;
 };
 
-function gatherEvidence(site: SiteFile, cautions: Caution[], share: number): Record<TravellerType, Evidence> {
+function gatherEvidence(
+  site: SiteFile,
+  route: Route | undefined,
+  cautions: Caution[],
+): Record<TravellerType, Evidence> {
+  const share = rollableShare(route);
   const { stepFree, support, obstacle } = site;
   const has = (feature: Feature) => site.features[feature]?.value === 'yes';
   const rolls = stepFree && share >= 0.5;
@@ -72,12 +77,14 @@ function gatherEvidence(site: SiteFile, cautions: Caution[], share: number): Rec
     partOnly: stepFree?.extent === 'part' || share < 1,
     outdoorOnly: stepFree?.extent === 'outdoorOnly',
     indoorOnly: stepFree?.extent === 'indoorOnly',
+    unsurveyed: !route && site.setting !== 'indoor',
   };
   const needsPush =
     stepFree?.companion || cautions.some((caution) => caution !== 'partOnly') || obstacle?.avoidable === false;
   return {
     wheelchair: {
-      enough: rolls && !cautions.includes('boat'),
+      // A ferry with steps counts only where a source shows that wheelchairs board it with help.
+      enough: rolls && (stepFree.companion || !cautions.includes('boat')),
       reasons: { stepFree, toilet: has('toilet') },
       qualifiers: { companion: needsPush, ...extent, steep },
     },
@@ -110,7 +117,7 @@ export function judgeSite(
   route: Route | undefined,
 ): Pick<Site, 'barrierFree' | 'cautions' | 'suits' | 'travellerTypes'> {
   const cautions = findCautions(site, route);
-  const evidence = gatherEvidence(site, cautions, rollableShare(route));
+  const evidence = gatherEvidence(site, route, cautions);
   const suits = TRAVELLER_TYPES.flatMap((traveller): Suit[] => {
     const advice = site.recommended?.[traveller];
     const { enough, reasons, qualifiers } = evidence[traveller];

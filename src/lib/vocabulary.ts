@@ -36,7 +36,7 @@ export const HOLIDAYS = [
 ] as const;
 /** What the barrier-free badge warns of, worst first. */
 export const CAUTIONS = ['steps', 'boat', 'steep', 'lips', 'rough', 'narrow', 'sloped', 'partOnly'] as const;
-export const SUIT_QUALIFIERS = ['companion', 'partOnly', 'outdoorOnly', 'indoorOnly', 'steep'] as const;
+export const SUIT_QUALIFIERS = ['companion', 'partOnly', 'outdoorOnly', 'indoorOnly', 'steep', 'unsurveyed'] as const;
 export const SUIT_REASONS = [
   'recommended',
   'stepFree',

@@ -16,6 +16,7 @@ hours:
     en: 'The island is always open, but the ferry company''s hours are 08:00 to 17:00. Check the sailings before you go.'
     ko: '섬은 상시 개방이지만 여객선 운영 시간은 08:00~17:00입니다. 운항 시간표를 미리 확인하세요.'
 stepFree:
+  companion: true # the survey has wheelchairs board over a height of 20 cm at best
   extent: main
   note:
     en: Once you are ashore the trail has no steps, but it climbs at about 12% for 55 m and drops at about 19% for 20 m. Jeju Olle rates it three out of three for wheelchair difficulty.

@@ -18,6 +18,10 @@ test('a gentle step-free way suits wheels without conditions', () => {
   expect(suit(verdict, 'wheelchair')).toMatchObject({ qualifiers: [], reasons: ['stepFree', 'toilet'] });
 });
 
+test('an outdoor site with no route says that its slopes are not surveyed', () => {
+  expect(suit(judge({ setting: 'outdoor' }), 'wheelchair').qualifiers).toEqual(['unsurveyed']);
+});
+
 test('a red slope reaches the badge and asks for a companion', () => {
   const verdict = judge({}, [2, -8.75]);
   expect(verdict.cautions).toEqual(['steep']);
