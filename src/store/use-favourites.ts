@@ -19,6 +19,13 @@ const schema = z.object({
 
 export type Favourite = z.infer<typeof schema>;
 
+/** A damaged value still has its key, which names the site. Only its place in the list is lost. */
+function recover(key: string): Favourite {
+  // Unlike decodeURIComponent, this never throws.
+  const [siteId = ''] = new URLSearchParams(key.slice(PREFIX.length)).keys();
+  return { siteId, savedAt: new Date(0).toISOString(), name: siteId };
+}
+
 type FavouritesState = {
   /** Oldest first. */
   favourites: Favourite[];
@@ -37,8 +44,10 @@ export const favouritesStore = defineStore<FavouritesState>((set, get, services)
   const notices = noticeStore(services);
   let removed: Favourite[] = [];
 
-  const load = () =>
-    oldestFirst(storage.keys().flatMap((key) => (key.startsWith(PREFIX) && readJson(schema, storage.get(key))) || []));
+  function load() {
+    const keys = storage.keys().filter((key) => key.startsWith(PREFIX));
+    return oldestFirst(keys.map((key) => readJson(schema, storage.get(key)) ?? recover(key)));
+  }
 
   function add(favourite: Favourite) {
     if (get().favourites.some(({ siteId }) => siteId === favourite.siteId)) return true;
@@ -49,7 +58,11 @@ export const favouritesStore = defineStore<FavouritesState>((set, get, services)
 
   function undo() {
     removed = removed.filter((favourite) => !add(favourite));
+    if (removed.length === 0) notices.getState().show({ message: 'saved.restored' });
+    else notices.getState().show({ message: 'errors.saveFailed', action: { label: 'common.retry', run: undo } });
   }
+
+  const offersUndo = () => notices.getState().notice?.action?.run === undo;
 
   storage.onOutsideChange(() => set({ favourites: load() }));
 
@@ -68,17 +81,15 @@ export const favouritesStore = defineStore<FavouritesState>((set, get, services)
     },
     removeWithUndo(favourite, name) {
       if (!get().remove(favourite.siteId)) return;
-      removed.push(favourite);
+      removed = offersUndo() ? [...removed, favourite] : [favourite];
       notices.getState().show({
         message: removed.length > 1 ? 'favourite.removedSeveral' : 'favourite.removed',
         values: { name, total: removed.length },
         action: { label: 'favourite.undo', run: undo },
-        onDismiss: () => (removed = []),
       });
     },
     withdrawUndo() {
-      removed = [];
-      if (notices.getState().notice?.action?.run === undo) notices.getState().dismiss();
+      if (offersUndo()) notices.getState().dismiss();
     },
   };
 });

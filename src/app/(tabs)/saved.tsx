@@ -1,12 +1,2 @@
-import { SavedScreen } from '@/components/saved/saved-screen';
-import { CatalogueGate } from '@/components/shell/catalogue-gate';
-
+export { SavedScreen as default } from '@/components/saved/saved-screen';
 export { CrashScreen as ErrorBoundary } from '@/components/shell/dead-ends';
-
-export default function SavedRoute() {
-  return (
-    <CatalogueGate>
-      <SavedScreen />
-    </CatalogueGate>
-  );
-}
