@@ -36,9 +36,10 @@ export function drawCover({ light, backdrop, cover }: Scene): string {
   return sheet.toSvg(0, 0, COVER.width, COVER.height);
 }
 
-/** Writes cover.svg from scene.yaml, for the given sites or for all. */
+/** Writes cover.svg from scene.yaml, for the given sites or for all. A scene with no `cover` is left alone. */
 export async function drawCovers(contentDir: string, ids?: string[]): Promise<void> {
   for (const siteDir of await illustratedSites(contentDir, ids)) {
-    await writeFile(path.join(siteDir, 'cover.svg'), drawCover(await readScene(siteDir)));
+    const scene = readScene(siteDir);
+    if (scene.cover.length > 0) await writeFile(path.join(siteDir, 'cover.svg'), drawCover(scene));
   }
 }

@@ -23,6 +23,7 @@ export interface Pen {
   dot(x: number, y: number, radius: number, paint: Paint, opacity?: number): void;
   dots(points: Point[], radius: number, paint: Paint, opacity?: number): void;
   glow(x: number, y: number, radius: number, colour: Colour, opacity?: number): void;
+  image(png: Buffer, x: number, y: number, width: number, height: number): void;
   /** A gradient from top to bottom. `null` is transparent. */
   fade(...stops: (Paint | null)[]): Paint;
   at(x: number, y: number, scale: Scale, draw: Draw, turn?: number): void;
@@ -123,6 +124,10 @@ export function createSheet(light: Light): Sheet {
           stop(0, bright(colour), opacity) + stop(0.45, bright(colour), opacity * 0.36) + stop(1, bright(colour), 0);
         pen.dot(x, y, radius, { svg: `url(#${define(`<radialGradient>${stops}</radialGradient>`)})` });
       },
+      image: (png, x, y, width, height) =>
+        add(
+          `<image ${transform(x, y)} width="${fine(width)}" height="${fine(height)}" href="data:image/png;base64,${png.toString('base64')}"/>`,
+        ),
       fade(...paints) {
         const stops = paints.map((paint, index) =>
           stop(index / (paints.length - 1), paint ?? paints[index - 1] ?? paints[index + 1] ?? 'white', paint ? 1 : 0),

@@ -1,12 +1,11 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-import { parse } from 'yaml';
 import { z } from 'zod';
 import { bilingual } from '../formats/common';
 import { AREA_NAMES } from './areas';
 import { LIGHT_NAMES } from './lights';
 import { MOTIF_NAMES } from './motifs';
 import { PAINT_NAMES } from './paints';
+import { PROP_NAMES } from './props';
+import { readSiteFile } from './site-folders';
 
 const paint = z.enum(PAINT_NAMES);
 const coordinate = z.number().min(-2000).max(3000);
@@ -33,30 +32,29 @@ const placedArea = z.strictObject({
     .regex(/^M(?!.*\d{5})[-\d LQTCSMZ]+$/, 'write an SVG path in whole numbers, with M, L, Q, T, C, S and Z'),
 });
 
-const prop = z.union([z.string(), z.tuple([z.string(), paint])]);
+const propName = z.enum(PROP_NAMES);
+const prop = z.union([propName, z.tuple([propName, paint])], 'write a motif from props.ts, or [motif, paint]');
 
-export const sceneFile = z.strictObject({
+const around = z.strictObject({
+  setting: z.enum(['open', 'forest', 'market', 'gallery', 'aquarium']),
+  colour: paint,
+  landmark: prop,
+  motifs: z.array(prop).min(1).max(8),
+});
+
+const layer = z.discriminatedUnion('motif', [placedMotif, placedArea], 'the kit has no such motif');
+
+/** A site with a picture of its own needs only `alt`. */
+const sceneFile = z.strictObject({
   alt: bilingual,
-  light: z.enum(LIGHT_NAMES),
+  light: z.enum(LIGHT_NAMES).default('morning'),
   backdrop: z.tuple([paint, paint]).optional(),
-  cover: z
-    .array(z.discriminatedUnion('motif', [placedMotif, placedArea], 'the kit has no such motif'))
-    .min(1)
-    .max(60),
-  around: z.strictObject({
-    setting: z.enum(['open', 'forest', 'market', 'gallery', 'aquarium']),
-    colour: paint,
-    landmark: prop,
-    motifs: z.array(prop).min(1).max(8),
-  }),
+  cover: z.array(layer).max(60).default([]),
+  around: around.optional(),
 });
 
 export type Scene = z.infer<typeof sceneFile>;
+export type Around = z.infer<typeof around>;
 export type PlacedMotif = z.infer<typeof placedMotif>;
 
-export async function readScene(siteDir: string): Promise<Scene> {
-  const file = path.join(siteDir, 'scene.yaml');
-  const result = sceneFile.safeParse(parse(await readFile(file, 'utf8')));
-  if (!result.success) throw new Error(`${file}\n${z.prettifyError(result.error)}`);
-  return result.data;
-}
+export const readScene = (siteDir: string): Scene => readSiteFile(siteDir, 'scene.yaml', sceneFile);

@@ -13,6 +13,6 @@ cover:
   - { motif: gulls, at: [760, 200], size: 0.7 }
 around:
   setting: open
-  colour: moss
+  colour: grass
   landmark: haenyeo
   motifs: [[cottage, blue], rocks, palm, fishingBoat]

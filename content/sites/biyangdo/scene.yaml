@@ -13,4 +13,4 @@ around:
   setting: open
   colour: grass
   landmark: elephantRock
-  motifs: [[cottage, orange], rocks, silverGrass, seaRocks]
+  motifs: [[cottage, orange], pine, rocks, silverGrass, seaRocks, fishingBoat]

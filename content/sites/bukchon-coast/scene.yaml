@@ -13,6 +13,6 @@ cover:
   - { motif: fishingBoat, at: [900, 660], size: 0.55, flip: true }
 around:
   setting: open
-  colour: moss
+  colour: grass
   landmark: stoneBeacon
   motifs: [[cottage, blue], stoneWall, reeds, fishingBoat, mandarinDuck]

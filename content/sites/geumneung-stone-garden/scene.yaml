@@ -15,6 +15,6 @@ cover:
   - { motif: hareubang, at: [600, 770], size: 1.5, lit: true }
 around:
   setting: open
-  colour: moss
+  colour: grass
   landmark: hareubang
   motifs: [hareubang, waterCarrier, cairn, tree]

@@ -16,4 +16,4 @@ around:
   setting: open
   colour: wood
   landmark: saltPan
-  motifs: [saltPan, rocks, seaRocks]
+  motifs: [saltPan, rocks, cottage, pine, seaRocks, fishingBoat]

@@ -15,4 +15,4 @@ around:
   setting: open
   colour: cream
   landmark: waterCarrier
-  motifs: [surfboard, [parasol, lagoon], rocks, seaRocks]
+  motifs: [surfboard, [parasol, lagoon], rocks, palm, seaRocks]

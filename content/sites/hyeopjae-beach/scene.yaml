@@ -16,5 +16,5 @@ cover:
 around:
   setting: open
   colour: cream
-  landmark: cairn
-  motifs: [cairn, rocks, pine, [parasol, lagoon], seaRocks]
+  landmark: [parasol, coral]
+  motifs: [cairn, rocks, pine, palm, [parasol, lagoon], seaRocks, sailboat]

@@ -15,6 +15,6 @@ cover:
   - { motif: crab, at: [900, 770], size: 0.4 }
 around:
   setting: open
-  colour: moss
+  colour: grass
   landmark: easel
   motifs: [thatchedHouse, tree, [stall, teal], stoneWall]

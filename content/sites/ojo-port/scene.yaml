@@ -14,6 +14,6 @@ cover:
   - { motif: egret, at: [600, 720], size: 0.6, flip: true, lit: true }
 around:
   setting: open
-  colour: moss
+  colour: grass
   landmark: stoneShed
   motifs: [[reeds, straw], stoneWall, egret, pine]

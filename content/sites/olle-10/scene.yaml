@@ -13,6 +13,6 @@ cover:
   - { area: reef, colour: bark, outline: M0 720 L260 700 480 760 760 780 1000 720 1200 730 1200 820 0 820Z }
 around:
   setting: open
-  colour: moss
+  colour: grass
   landmark: ribbonPost
-  motifs: [[rocks, ochre], reeds, canola, seaRocks]
+  motifs: [[rocks, ochre], palm, [cottage, blue], canola, seaRocks, fishingBoat]

@@ -16,6 +16,6 @@ cover:
   - { motif: gulls, at: [730, 190], size: 0.7 }
 around:
   setting: open
-  colour: moss
+  colour: grass
   landmark: ribbonPost
-  motifs: [[rocks, ochre], silverGrass, rocks, seaRocks]
+  motifs: [[rocks, ochre], silverGrass, pine, seaRocks, fishingBoat]

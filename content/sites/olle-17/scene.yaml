@@ -14,6 +14,6 @@ cover:
   - { motif: seaRocks, at: [180, 790] }
 around:
   setting: open
-  colour: moss
+  colour: grass
   landmark: dragonRock
   motifs: [rocks, pine, ribbonPost, seaRocks, fishingBoat]

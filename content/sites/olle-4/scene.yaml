@@ -18,4 +18,4 @@ around:
   setting: open
   colour: grass
   landmark: lighthouse
-  motifs: [rocks, reeds, ribbonPost, seaRocks]
+  motifs: [rocks, canola, pine, cottage, ribbonPost, seaRocks, fishingBoat]

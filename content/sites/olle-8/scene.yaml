@@ -19,4 +19,4 @@ around:
   setting: open
   colour: grass
   landmark: [lighthouse, red]
-  motifs: [rocks, ribbonPost, bush, seaRocks]
+  motifs: [rocks, ribbonPost, bush, palm, cottage, seaRocks, fishingBoat]

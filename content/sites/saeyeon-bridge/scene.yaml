@@ -13,6 +13,6 @@ cover:
   - { motif: fishingBoat, at: [330, 740], size: 0.45 }
 around:
   setting: open
-  colour: moss
+  colour: grass
   landmark: sailBridge
   motifs: [pine, rocks, bush, fishingBoat]

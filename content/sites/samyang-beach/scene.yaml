@@ -14,6 +14,6 @@ cover:
   - { motif: crab, at: [300, 750], size: 0.3, colour: coral }
 around:
   setting: open
-  colour: basalt
+  colour: slate
   landmark: parasol
-  motifs: [[parasol, yellow], swimRing, [surfboard, aqua], sailboat]
+  motifs: [[parasol, yellow], swimRing, [surfboard, aqua], reeds, palm, cottage, sailboat]

@@ -16,4 +16,4 @@ around:
   setting: open
   colour: straw
   landmark: deer
-  motifs: [silverGrass, [silverGrass, cream], stoneWall]
+  motifs: [silverGrass, [silverGrass, cream], stoneWall, cedar]

@@ -17,4 +17,4 @@ around:
   setting: open
   colour: cream
   landmark: flowerVase
-  motifs: [[chair, yellow], [chair, coral], rocks, seaRocks]
+  motifs: [[chair, yellow], [chair, coral], rocks, [cottage, lagoon], seaRocks]

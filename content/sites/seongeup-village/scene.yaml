@@ -14,6 +14,6 @@ cover:
   - { motif: canola, at: [1110, 830], size: 1.1 }
 around:
   setting: open
-  colour: moss
+  colour: grass
   landmark: fortressGate
   motifs: [thatchedHouse, ancientTree, stoneWall, canola]

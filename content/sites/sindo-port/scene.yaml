@@ -16,4 +16,4 @@ around:
   setting: open
   colour: grass
   landmark: springPool
-  motifs: [rocks, reeds, cairn, dolphin]
+  motifs: [rocks, reeds, cairn, [cottage, blue], pine, dolphin]

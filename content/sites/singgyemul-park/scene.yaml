@@ -15,6 +15,6 @@ cover:
   - { area: reef, outline: M0 600 L220 600 300 660 520 690 600 760 540 820 0 820Z }
 around:
   setting: open
-  colour: moss
-  landmark: springPool
-  motifs: [turbine, rocks, lighthouse, seaRocks]
+  colour: grass
+  landmark: turbine
+  motifs: [turbine, rocks, reeds, springPool, lighthouse, seaRocks]

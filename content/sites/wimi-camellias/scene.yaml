@@ -14,6 +14,6 @@ cover:
   - { motif: camellia, at: [820, 765], size: 0.36, turn: 50 }
 around:
   setting: open
-  colour: moss
+  colour: grass
   landmark: camelliaTree
   motifs: [camelliaTree, stoneWall, [camelliaTree, rose], tangerineTree]

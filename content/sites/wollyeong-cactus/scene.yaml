@@ -13,6 +13,6 @@ cover:
   - { motif: rocks, at: [560, 840], size: 1.2 }
 around:
   setting: open
-  colour: slate
+  colour: moss
   landmark: pricklyPear
-  motifs: [pricklyPear, rocks, stoneWall, seaRocks]
+  motifs: [pricklyPear, rocks, stoneWall, [cottage, blue], seaRocks]

@@ -15,6 +15,6 @@ cover:
   - { motif: gulls, at: [640, 190], size: 0.7 }
 around:
   setting: open
-  colour: moss
+  colour: grass
   landmark: springPool
-  motifs: [rocks, reeds, bush, seaRocks]
+  motifs: [rocks, reeds, bush, pine, palm, seaRocks]

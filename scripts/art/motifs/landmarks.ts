@@ -1,6 +1,7 @@
 import { mix, shade, tint } from '../paints';
 import { bright, type Motif, rightOf } from '../pen';
 import { repeat, times } from '../shapes';
+import { bush } from './trees';
 
 export const lighthouse: Motif = ({ solid, box, fill, line, glow }, colour = 'white') => {
   const trim = colour === 'white' ? 'basalt' : shade(colour, 0.36);
@@ -61,6 +62,13 @@ export const sailBridge: Motif = ({ fill, line, clip, glow, fade }) => {
   line('M-400-64V0M380-64V0', 'silver', 18);
   line('M-660-40Q0-140 660-40', 'silver', 18);
   line('M-660-54Q0-154 660-54', bright('gold'), 4);
+};
+
+/** The sail bridge with its own water and banks, to stand alone. */
+export const harbourBridge: Motif = (pen) => {
+  pen.oval(0, 0, 640, 90, pen.fade(...pen.light.sea.map(bright)));
+  sailBridge(pen);
+  pen.both(() => pen.at(-640, 40, 1.7, () => bush(pen, 'forest')));
 };
 
 /** The high red arch of Seonimgyo. */

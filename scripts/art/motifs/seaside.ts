@@ -4,7 +4,7 @@ import { ellipse, repeat } from '../shapes';
 
 export const parasol: Motif = ({ fill, line, oval }, colour = 'red') => {
   oval(24, 0, 150, 17, 'ink', 0.16);
-  line('M0 0V-312', 'cream', 8);
+  line('M0 0V-312', 'ochre', 8);
   fill(`M-180-200Q-140-300 0-300T180-200${repeat(5, () => 'q-36 20-72 0')}Z`, colour);
   fill('M0-300Q-84-284-108-200q36 20 72 0Q-30-270 0-300Q84-284 108-200q-36 20-72 0Q30-270 0-300Z', 'white');
   fill('M0-300Q140-300 180-200q-36 20-72 0q-18 10-36 10Q64-270 0-300Z', 'navy', 0.13);

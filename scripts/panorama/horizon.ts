@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { z } from 'zod';
+import { distanceM, type LatLng } from '../../src/lib/geo';
+import { readSiteFile } from '../art/site-folders';
+import { bilingual } from '../formats/common';
+
+export const HORIZON_FILE = 'horizon.json';
+/** A site may move this far before its horizon has to be measured again. */
+const HOLDS_WITHIN_M = 100;
+
+/** One figure for each degree, clockwise from north. */
+const byBearing = z.array(z.int().nonnegative()).length(360);
+
+const horizonFile = z.strictObject({
+  from: z.strictObject({ lat: z.number(), lng: z.number() }),
+  /** The skyline at three depths, in tenths of a degree above level. */
+  near: byBearing,
+  middle: byBearing,
+  far: byBearing,
+  /** Metres to the sea, or 0 where none is in view. */
+  shore: byBearing,
+  sights: z.array(z.strictObject({ name: bilingual, bearing: z.int().min(0).max(359), metres: z.int() })),
+});
+
+export type Horizon = z.infer<typeof horizonFile>;
+
+/** Nothing when the horizon was never measured, or was measured from somewhere else. */
+export function readHorizon(siteDir: string, viewpoint: LatLng): Horizon | undefined {
+  if (!existsSync(path.join(siteDir, HORIZON_FILE))) return undefined;
+  const horizon = readSiteFile(siteDir, HORIZON_FILE, horizonFile);
+  return distanceM(horizon.from, viewpoint) <= HOLDS_WITHIN_M ? horizon : undefined;
+}
