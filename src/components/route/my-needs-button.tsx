@@ -1,3 +1,26 @@
-export function MyNeedsButton() {
-  return null;
+import { useState } from 'react';
+import { useText } from '@/hooks/use-text';
+import { useNeeds } from '@/store/use-needs';
+import { Button } from '../ui/button';
+import { MOBILITY_ICONS } from './looks';
+import { NeedsSheet } from './needs-sheet';
+
+/** Shows what was chosen, or else its `prompt`. */
+export function MyNeedsButton({ prompt }: { prompt?: string }) {
+  const { t } = useText();
+  const mobility = useNeeds()?.mobility;
+  const [open, setOpen] = useState(false);
+  const chosen = mobility && t(`needs.mobility.${mobility}`);
+  return (
+    <>
+      <Button
+        kind="floating"
+        icon={MOBILITY_ICONS[mobility ?? 'manual']}
+        label={chosen ? t('needs.chosen', { needs: chosen }) : (prompt ?? t('needs.title'))}
+        text={chosen}
+        onPress={() => setOpen(true)}
+      />
+      {open && <NeedsSheet onClose={() => setOpen(false)} />}
+    </>
+  );
 }

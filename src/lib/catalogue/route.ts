@@ -36,6 +36,7 @@ const obstacle = z.object({
   note: optionalText,
   ko: z.optional(z.object({ note: optionalText })),
   row: optionalNumber,
+  file: optionalText,
 });
 
 const labels = { start: optionalText, end: optionalText, coverage: optionalText };
@@ -45,6 +46,7 @@ export const route = z.object({
   segments: z.array(segment),
   obstacles: z.optional(knownRecords('kind', ROUTE_OBSTACLES, obstacle)),
   source: optionalText,
+  otherSources: z.optional(z.array(z.string())),
   file: optionalText,
   ...labels,
   ko: z.optional(z.object(labels)),
