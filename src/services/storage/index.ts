@@ -12,7 +12,8 @@ export type Storage = {
 };
 
 export function createStorage(): Storage {
-  const mmkv = createMMKV({ id: 'jeongnang' });
+  // By default, MMKV discards everything when one part of its file is damaged.
+  const mmkv = createMMKV({ id: 'jeongnang', recoveryStrategy: 'recover-on-error' });
   return {
     get: (key) => mmkv.getString(key),
     set: (key, value) => mmkv.set(key, value),
