@@ -15,7 +15,9 @@ async function main() {
     else app.log.info({ signal }, 'Stopping');
     await app.close();
   });
-  await app.listen({ host, port });
+  const address = await app.listen({ host, port });
+  // At `info`, Fastify has logged this itself.
+  if (options.logLevel !== 'info') console.log(`Server listening at ${address}`);
 }
 
 main().catch((error: Error) => {
