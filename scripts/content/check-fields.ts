@@ -21,6 +21,17 @@ const liesOnIsland: Rule = (value) => {
   return here(`[${lat}, ${lng}] is off the island${advice}`);
 };
 
+const isPlainText: Rule = (value) =>
+  here(
+    /(?!\s)[\p{Cc}\uFFFD]/u.test(typeof value === 'string' ? value : '') &&
+      'the text holds a damaged or invisible character; type it again',
+  );
+
+const isKorean: Rule = (value) => {
+  const untranslated = typeof value === 'string' && value.trim() !== '' && !/\p{Script=Hangul}/u.test(value);
+  return here(untranslated && 'the Korean translation is missing: this text has no Hangul');
+};
+
 const RULES = new Map<string, Rule>(
   Object.entries<Rule>({
     source: namesKnownSource,
@@ -31,10 +42,8 @@ const RULES = new Map<string, Rule>(
       const { data } = hoursRules.safeParse(value);
       return data ? findImpossibleHours(data) : [];
     },
-    ko: (value) => {
-      const untranslated = typeof value === 'string' && value.trim() !== '' && !/\p{Script=Hangul}/u.test(value);
-      return here(untranslated && 'the Korean translation is missing: this text has no Hangul');
-    },
+    en: isPlainText,
+    ko: (...field) => [...isPlainText(...field), ...isKorean(...field)],
     conflict: (value, group) =>
       here(value === true && group.value === 'yes' && 'where sources disagree, the value cannot be yes'),
   }),

@@ -40,9 +40,13 @@ export function findImpossibleHours(hours: Hours): Remark[] {
     const message = findSpanFault(span, open.slice(0, index));
     return message ? { path: ['open', index], message } : [];
   });
-  if (!!always === open.length > 0) {
-    remarks.push({ path: [], message: 'give either opening times or "always", or leave the hours out' });
-  } else if (remarks.length === 0 && summariseWeek(compileSchedule(hours)).length === 0) {
+  if (always && open.length > 0) {
+    remarks.push({ path: [], message: 'give either opening times or "always", not both' });
+  } else if (
+    (always || open.length > 0) &&
+    remarks.length === 0 &&
+    summariseWeek(compileSchedule(hours)).length === 0
+  ) {
     remarks.push({ path: ['closed', 'weekly'], message: 'it is closed on every day that it opens' });
   }
   for (const [index, date] of (closed?.dates ?? []).entries()) {

@@ -10,6 +10,7 @@ import {
   type YAMLMap,
   type YAMLSeq,
 } from 'yaml';
+import { plainText } from './yaml-file';
 
 // The yaml package prints a whole document in one style, so saving through it would reformat lines that nobody
 // touched. Here it only finds where each value lies, and the text is changed there alone.
@@ -73,9 +74,10 @@ function align(before: unknown, after: Group): Group {
     : after;
 }
 
-function editBlock(text: string, node: YAMLMap | YAMLSeq, group: Group): Splice[] {
+function editBlock(text: string, node: YAMLMap | YAMLSeq, group: Group): Splice[] | undefined {
   const [entries, wanted] = [entriesOf(node), align(node.toJSON(), group)];
-  const indent = ' '.repeat(rangeOf(node)[0] - lineStart(text, rangeOf(node)[0]));
+  const top = lineStart(text, rangeOf(node)[0]);
+  const indent = ' '.repeat(rangeOf(node)[0] - top);
   const linesFor = (key: string) =>
     wanted[key] === undefined ? '' : entryLines(leadOf(wanted, key), wanted[key], indent);
 
@@ -84,13 +86,14 @@ function editBlock(text: string, node: YAMLMap | YAMLSeq, group: Group): Splice[
     return inPlace ?? { from: lineStart(text, start), to: lineEnd(text, end), text: linesFor(key) };
   });
   // A new field goes after the one that comes before it in `group`.
-  let at = lineStart(text, rangeOf(node)[0]);
+  let at = top;
   for (const key of Object.keys(wanted)) {
     const present = entries.find((entry) => entry.key === key);
     if (present) at = lineEnd(text, present.end);
     else edits.push({ from: at, to: at, text: linesFor(key) });
   }
-  return edits;
+  // In a list, the first field shares its line with the item's hyphen.
+  return text.startsWith(indent, top) || edits.every(({ from }) => from > top) ? edits : undefined;
 }
 
 /** Gives nothing when the value needs another layout, so that its whole entry is written anew. */
@@ -106,13 +109,14 @@ function editValue(text: string, node: Node, value: unknown): Splice[] | undefin
 
   const entries = entriesOf(node);
   const edits = entries.map(({ key, node: child }) => (key in value ? editValue(text, child, value[key]) : undefined));
-  return keys.length === entries.length && edits.every((edit) => edit !== undefined) ? edits.flat() : whole;
+  if (keys.length === entries.length && edits.every((edit) => edit !== undefined)) return edits.flat();
+  return node.comment || inline(value).length <= WIDTH ? whole : undefined;
 }
 
 /** Changes YAML text to hold `value`, keeping the comments and layout of everything that stays the same. */
 export function editYaml(original: string, value: Group): string {
   const wanted: unknown = JSON.parse(JSON.stringify(value));
-  const text = original.normalize().replaceAll('\r\n', '\n').replace(/\n?$/, '\n');
+  const text = plainText(original).replace(/\n?$/, '\n');
   const { contents } = parseDocument(text);
   const splices = (contents && editValue(text, contents, wanted)) ?? [];
   const edited = splices

@@ -89,12 +89,14 @@ async function loadFolder(id: string, dir: string, read: Read, findings: Finding
   if (!idFormat.safeParse(id).success) {
     findings.problem({ file: dir }, "a site's folder is its id; name it with lower-case letters, digits and hyphens");
   }
-  const routePath = join(dir, 'route.yaml');
+  const routeNames = listNames(dir).filter((name) => /^route\.ya?ml/i.test(name));
+  const hasRoute = routeNames.includes('route.yaml');
+  if (routeNames[0] && !hasRoute) findings.problem({ file: join(dir, routeNames[0]) }, 'name this file route.yaml');
   const folder = {
     id,
     dir,
     site: read(join(dir, 'site.yaml'), siteFile),
-    route: existsSync(routePath) ? read(routePath, routeFile) : undefined,
+    route: hasRoute ? read(join(dir, 'route.yaml'), routeFile) : undefined,
     alt: readYaml(join(dir, 'scene.yaml'), sceneAlt, findings)?.data?.alt,
   };
   for (const check of SITE_CHECKS) await check(folder, findings);
@@ -109,7 +111,9 @@ export async function loadContent(contentDir: string): Promise<Content> {
   const sourceIds = sources?.raw ? new Set(Object.keys(sources.raw)) : undefined;
   const read = checkingReader(findings, sourceIds);
 
-  const ids = listNames(sitesDir).filter((id) => statSync(join(sitesDir, id)).isDirectory());
+  const ids = listNames(sitesDir).filter((id) =>
+    statSync(join(sitesDir, id), { throwIfNoEntry: false })?.isDirectory(),
+  );
   const folders = await pLimit(SITES_AT_ONCE).map(ids, (id) => loadFolder(id, join(sitesDir, id), read, findings));
   // A folder copied to start a new site would otherwise be published as its twin.
   reportDuplicates(

@@ -31,9 +31,15 @@ export type YamlFile<T> = {
   warn(path: Path, message: string): void;
 };
 
+/** With one kind of line end, and Hangul composed: from a Mac it may come in pieces, which compare as different. */
+export const plainText = (text: string) => text.normalize().replace(/\r\n?/g, '\n');
+
 function parse(text: string) {
   const lines = new LineCounter();
-  return { lines, document: parseDocument(text, { lineCounter: lines, prettyErrors: false, logLevel: 'error' }) };
+  return {
+    lines,
+    document: parseDocument(plainText(text), { lineCounter: lines, prettyErrors: false, logLevel: 'error' }),
+  };
 }
 
 function offsetOf(node: unknown, [step, ...rest]: Path, above: number): number {
@@ -46,8 +52,7 @@ function offsetOf(node: unknown, [step, ...rest]: Path, above: number): number {
 }
 
 function readValue(file: string, text: string, findings: Findings): unknown {
-  // Hangul typed on a Mac may arrive in pieces, which look the same and compare as different.
-  const { document, lines } = parse(text.normalize());
+  const { document, lines } = parse(text);
   // One slip confuses the parser about the lines after it, so only the first of those is worth showing.
   const slip = document.errors.find(({ code }) => code !== 'DUPLICATE_KEY');
   for (const error of document.errors.filter((error) => error === slip || error.code === 'DUPLICATE_KEY')) {
@@ -61,7 +66,7 @@ function readValue(file: string, text: string, findings: Findings): unknown {
   }
 }
 
-export function parseYaml<T>(file: string, text: string, schema: z.ZodType<T>, findings: Findings): YamlFile<T> {
+function parseYaml<T>(file: string, text: string, schema: z.ZodType<T>, findings: Findings): YamlFile<T> {
   // Most files have nothing to report, so the tree with its positions is kept only for those that do.
   let located: ReturnType<typeof parse> | undefined;
   const placeOf = (path: Path) => {

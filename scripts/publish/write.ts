@@ -77,6 +77,8 @@ export async function writeRelease(
   await stageRelease(staged, catalogue, note, BROTLI_QUALITY[compression]);
   await rename(staged, releaseDir(publishDir, version));
 
-  await prune(publishDir, [note, ...releases], now);
+  await prune(publishDir, [note, ...releases], now).catch((cause) => {
+    throw new Error(`Version ${version} is published, but old releases could not be removed. ${cause}`, { cause });
+  });
   return { version, changed: true, changedSites, catalogue };
 }

@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import Papa from 'papaparse';
-import writeWorkbook from 'write-excel-file/node';
+import writeWorkbook from 'write-excel-file/universal';
 import { ContentError } from '../content/findings';
 import { loadContent, type LoadedSite } from '../content/load';
 import { FACTS } from './facts';
@@ -31,13 +31,14 @@ function rowsOf({ id, file }: LoadedSite): string[][] {
 }
 
 /** Every cell has the Text format, empty ones too, so that what a curator types stays as typed. */
-function toWorkbook(rows: string[][]): Promise<Buffer> {
+async function toWorkbook(rows: string[][]): Promise<Buffer> {
   const text = { type: String, format: '@', wrap: true, alignVertical: 'top' } as const;
   const cells = rows.map((row, index) =>
     row.map((value) => ({ ...text, value, ...(index === 0 && { fontWeight: 'bold' as const }) })),
   );
   const columns = ORDER.map((column) => ({ width: WIDTHS[column] }));
-  return writeWorkbook(cells, { sheet: 'Facts', columns, stickyRowsCount: 1, stickyColumnsCount: 3 }).toBuffer();
+  const workbook = writeWorkbook(cells, { sheet: 'Facts', columns, stickyRowsCount: 1, stickyColumnsCount: 3 });
+  return Buffer.from(await (await workbook.toBlob()).arrayBuffer());
 }
 
 const toCsv = (rows: string[][]) => `${BYTE_ORDER_MARK}${Papa.unparse(rows.map((row) => row.map(guardFormula)))}\r\n`;

@@ -14,7 +14,7 @@ export type Fact = {
   path: string[];
   hint: string;
   write(site: SiteFile): Cells;
-  /** Throws words for the curator. What it lets through is then checked like any site.yaml. */
+  /** Names every field that the row stands for, with `undefined` to remove one. Throws words for the curator. */
   read(cells: Cells): Record<string, unknown>;
 };
 

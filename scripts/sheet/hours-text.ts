@@ -127,5 +127,5 @@ export function readHours(text: string): Rules {
         .replace(/ ?[\p{Pd}~∼] ?| to /gu, '-'),
     )
     .filter(Boolean)
-    .reduce(addClause, {});
+    .reduce(addClause, { always: undefined, open: undefined, marketDays: undefined, closed: undefined });
 }

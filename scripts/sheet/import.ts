@@ -74,7 +74,10 @@ function readField(typed: Cells, { site, fact }: Target, { sourceIds }: Content)
   if (!typed.value && Object.values(typed).some(Boolean)) {
     throw new Error('the value is empty; to remove the fact, empty its notes and sources too');
   }
-  const field = typed.value ? fact.read({ ...typed, en: squeeze(typed.en), ko: squeeze(typed.ko) }) : undefined;
+  const read = typed.value ? fact.read({ ...typed, en: squeeze(typed.en), ko: squeeze(typed.ko) }) : undefined;
+  // Fields that the spreadsheet does not show stay, after the others.
+  const existing = fact.path.reduce<Group | undefined>((group, key) => group?.[key] as Group | undefined, site);
+  const field = read && { ...read, ...existing, ...read };
   const { data, remarks } = parseAndExplain(siteFile, JSON.parse(JSON.stringify(withField(site, fact.path, field))));
   const faults = [...remarks, ...findFieldFaults(withField({}, fact.path, field), sourceIds)];
   if (!data || faults.length > 0) throw new Error([...new Set(faults.map(({ message }) => message))].join('; and '));

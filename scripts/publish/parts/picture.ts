@@ -6,7 +6,12 @@ import { fingerprint } from '../../media/fingerprint';
 import type { MediaPart, MediaTools } from './part';
 
 const HEADER = { ...COVER, quality: 84 };
-const THUMBNAIL = { size: 300, maxBytes: 15_000, qualities: [84, 72, 60, 45, 30, 15, 5] };
+/** Tried in turn until one is small enough. Softening a busy photo looks better than starving it of bits. */
+const THUMBNAIL_TRIES = [
+  ...[84, 65, 45].map((quality) => ({ quality, blur: false })),
+  ...[0.7, 1, 2, 4].map((blur) => ({ quality: 45, blur })),
+];
+const THUMBNAIL = { size: 300, maxBytes: 15_000, tries: THUMBNAIL_TRIES };
 
 const open = (picture: Buffer) => sharp(picture).autoOrient().flatten({ background: 'white' });
 
@@ -14,8 +19,12 @@ const makeHeader = (picture: Buffer) =>
   open(picture).resize(HEADER.width, HEADER.height).webp({ quality: HEADER.quality }).toBuffer();
 
 async function makeThumbnail(picture: Buffer): Promise<Buffer> {
-  for (const quality of THUMBNAIL.qualities) {
-    const thumbnail = await open(picture).resize(THUMBNAIL.size, THUMBNAIL.size).webp({ quality }).toBuffer();
+  for (const { quality, blur } of THUMBNAIL.tries) {
+    const thumbnail = await open(picture)
+      .resize(THUMBNAIL.size, THUMBNAIL.size)
+      .blur(blur)
+      .webp({ quality })
+      .toBuffer();
     if (thumbnail.length <= THUMBNAIL.maxBytes) return thumbnail;
   }
   throw new Error(`the picture is too grainy for a thumbnail of ${THUMBNAIL.maxBytes / 1000} kB`);
