@@ -4,11 +4,11 @@ import Compass from 'lucide-react-native/icons/compass';
 import Heart from 'lucide-react-native/icons/heart';
 import MapIcon from 'lucide-react-native/icons/map';
 import Scan from 'lucide-react-native/icons/scan';
-import { Platform } from 'react-native';
 import { useLook } from '@/hooks/use-look';
 import { useShortScreen } from '@/hooks/use-cramped';
 import { useText } from '@/hooks/use-text';
 import { RADIUS } from '@/tamagui.config';
+import { SHRINKS_TO_FIT } from '../ui/access-props';
 import { Glass } from '../ui/glass';
 import { Icon } from '../ui/icon';
 import { Tap } from '../ui/tap';
@@ -21,9 +21,6 @@ const DESTINATIONS = [
   { name: 'ar', href: '/ar', icon: Scan },
   { name: 'saved', href: '/saved', icon: Heart },
 ] as const;
-
-// Four labels share one line, so the system's largest font sizes shrink to fit here and are never cut.
-const FIT = Platform.OS === 'web' ? {} : { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 function Destination({ name, icon }: (typeof DESTINATIONS)[number]) {
   const { t } = useText();
@@ -54,7 +51,7 @@ function Destination({ name, icon }: (typeof DESTINATIONS)[number]) {
       }}
     >
       <Icon shape={icon} size={22} tone={tone} />
-      <Text variant="caption" strong={current} tone={tone} {...FIT}>
+      <Text variant="caption" strong={current} tone={tone} {...SHRINKS_TO_FIT}>
         {t(`tabs.${name}`)}
       </Text>
     </Tap>
