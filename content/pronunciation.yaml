@@ -293,6 +293,7 @@ footbridge: FUUT-brij
 footbridges: FUUT-bri-jiz
 footway: FUUT-way
 fumigated: FYOO-mi-gay-tid
+gapes: GAYPS
 gateposts: GAYT-pohsts
 geopark: JEE-oh-pahrk
 glasshouse: GLAS-hows
@@ -315,6 +316,7 @@ metre: MEE-ter
 metres: MEE-terz
 millimetre: MI-li-mee-ter
 millimetres: MI-li-mee-terz
+modelled: MAH-duld
 neighbourhood: NAY-ber-huud
 neighbouring: NAY-ber-ing
 neighbours: NAY-berz
@@ -330,6 +332,7 @@ regrown: ree-GROHN
 rustles: RUH-sulz
 seafront: SEE-fruhnt
 shamanic: shu-MA-nik
+sloped: SLOHPT
 stonemason: STOHN-may-sun
 stonework: STOHN-werk
 subtropical: suhb-TRAH-pi-kul
@@ -337,8 +340,11 @@ tactile: TAK-teyel
 tadao: tah-DAH-oh
 tilefish: TEYEL-fish
 unmeasured: uhn-MEH-zherd
+unpaved: UHN-PAYVD
+unstaffed: uhn-STAFT
 upturned: UHP-ternd
 windbreak: WIND-brayk
 wormhole: WERM-hohl
 yayoi: yah-YOY
+yews: YOOZ
 zelkova: zehl-KOH-vu

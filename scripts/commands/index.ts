@@ -1,6 +1,7 @@
 import { checkCommand } from './check';
 import { exportCommand } from './export';
 import { importCommand } from './import';
+import { narrateCommand } from './narrate';
 import { newCommand } from './new';
 import { publishCommand } from './publish';
 import { releasesCommand } from './releases';
@@ -14,6 +15,7 @@ export const COMMANDS = [
   exportCommand,
   importCommand,
   reportCommand,
+  narrateCommand,
   publishCommand,
   releasesCommand,
   rollbackCommand,

@@ -6,28 +6,23 @@ export const SOUND_FORMAT = { lufs: -19, peak: 0.79, sampleRate: 22_050, kbitPer
 const CLEAN = 'aformat=channel_layouts=mono,highpass=70';
 const SILENT_LUFS = -69;
 
-async function loudnessOf(input: readonly string[]): Promise<number> {
-  const meter = `${CLEAN},ebur128=metadata=1,ametadata=print:key=lavfi.r128.I:file=-`;
-  const readings = await runProgram('ffmpeg', [
-    '-nostdin',
-    '-v',
-    'error',
-    ...input,
-    '-vn',
-    '-af',
-    meter,
-    '-f',
-    'null',
-    '-',
-  ]);
-  return Number(readings.trim().split('=').at(-1) || NaN);
+/** Listens to ffmpeg's `input` through a measuring filter, and gives every reading of each name, in order. */
+export async function measureSound(input: readonly string[], filter: string) {
+  const listen = ['-vn', '-af', `${filter},ametadata=print:file=-`, '-f', 'null', '-'];
+  const lines = (await runProgram('ffmpeg', ['-nostdin', '-v', 'error', ...input, ...listen])).split('\n');
+  return (name: string) =>
+    lines.filter((line) => line.startsWith(`lavfi.${name}=`)).map((line) => Number(line.split('=')[1]));
 }
 
-/** Encodes what ffmpeg's `input` arguments name as mono AAC of even loudness, which can play before it has arrived. */
-export async function encodeLevelled(input: readonly string[], audioFile: string): Promise<void> {
-  const { lufs, peak, sampleRate, kbitPerS } = SOUND_FORMAT;
-  const loudness = await loudnessOf(input);
-  if (!(loudness > SILENT_LUFS)) throw new Error('nothing can be heard in it');
+/** Encodes ffmpeg's `input` as mono AAC of even loudness, which can start to play before it has all arrived. */
+export async function encodeLevelled(
+  input: readonly string[],
+  audioFile: string,
+  format = SOUND_FORMAT,
+): Promise<void> {
+  const { lufs, peak, sampleRate, kbitPerS } = format;
+  const loudness = (await measureSound(input, `${CLEAN},ebur128=metadata=1`))('r128.I').at(-1) ?? SILENT_LUFS;
+  if (loudness <= SILENT_LUFS) throw new Error('nothing can be heard in it');
   await ffmpeg([
     ...input,
     ...['-vn', '-af', `${CLEAN},volume=${(lufs - loudness).toFixed(2)}dB,alimiter=limit=${peak}:level=false`],
