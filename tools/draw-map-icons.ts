@@ -25,3 +25,11 @@ for (const [name, svg] of Object.entries(ICONS)) {
   const coloured = svg.replace('currentColor', COLOURS[name] ?? PALETTES.lightContrast.accent);
   void sharp(Buffer.from(coloured), { density: 180 }).png().toFile(`assets/map/${name}.png`);
 }
+
+// The map stretches a tag to fit a slope's figure, about twice as wide as high, which makes these corners round.
+const TAGS = { gentle: PALETTES.light.good, moderate: PALETTES.light.slopeModerate, steep: PALETTES.light.slopeSteep };
+
+for (const [band, colour] of Object.entries(TAGS)) {
+  const svg = `<svg width="60" height="60"><rect width="60" height="60" rx="14" ry="30" fill="${colour}"/></svg>`;
+  void sharp(Buffer.from(svg)).png().toFile(`assets/map/${band}.png`);
+}

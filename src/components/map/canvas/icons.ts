@@ -14,4 +14,7 @@ export const MAP_ICONS: Record<string, number> = {
   charger: require('@/assets/map/charger.png'),
   accessible: require('@/assets/map/accessible.png'),
   warning: require('@/assets/map/warning.png'),
+  gentle: require('@/assets/map/gentle.png'),
+  moderate: require('@/assets/map/moderate.png'),
+  steep: require('@/assets/map/steep.png'),
 };

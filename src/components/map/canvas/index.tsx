@@ -30,6 +30,7 @@ function MapboxCanvas({ ref, label, sources, initialBounds, padding, movable = t
   const [firstView] = useState(() => cameraOn(initialBounds, padding));
   const [base, setBase] = useState<'loading' | 'streets' | 'drawing'>(streets ? 'loading' : 'drawing');
   const drawn = base === 'drawing' || look.highContrast;
+  const shown = drawn ? [...islandSources(look), ...sources] : sources.filter(({ drawingOnly }) => !drawingOnly);
   const animationDuration = look.reduceMotion ? 0 : MOVE_MS;
 
   // No layer shows until a style has loaded, so the pins must not wait long for one that may never come.
@@ -72,7 +73,7 @@ function MapboxCanvas({ ref, label, sources, initialBounds, padding, movable = t
       <Camera ref={camera} defaultSettings={firstView} minZoomLevel={ZOOM.min} maxZoomLevel={ZOOM.max} />
       <Images images={MAP_ICONS} />
       {/* Layers stack in the order that they mount, so all remount when the drawing comes or goes. */}
-      {[...(drawn ? islandSources(look) : []), ...sources].map((source) => (
+      {shown.map((source) => (
         <MapboxSource key={`${source.id} ${drawn}`} source={source} onCluster={zoomTo} />
       ))}
     </MapView>

@@ -20,6 +20,8 @@ export type MapSource = {
   data: FeatureCollection;
   /** Offline, a text layer can hide every layer of its source, so text goes in a source of its own. */
   layers: MapLayer[];
+  /** Touches up the island drawing, so it is left out while a phone shows streets. */
+  drawingOnly?: boolean;
   cluster?: { radius: number; maxZoom: number };
   /** Makes the features tappable. Tapping a cluster zooms in on it instead. */
   onPress?(feature: Feature): void;
