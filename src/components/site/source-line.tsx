@@ -1,16 +1,23 @@
 import { useText } from '@/hooks/use-text';
+import type { Source } from '@/lib/catalogue';
 import { useGuide } from '@/store/use-catalogue';
 import { Text } from '../ui/text';
+
+export function useSourceDate() {
+  const { t } = useText();
+  return ({ date, until }: Source) =>
+    until ? t('source.about', { from: date.slice(0, 4), to: until.slice(0, 4) }) : date.slice(0, 4);
+}
 
 /** Who says so, and when. */
 export function SourceLine({ ids }: { ids: readonly (string | undefined)[] }) {
   const { t, local } = useText();
   const guide = useGuide();
+  const dateOf = useSourceDate();
   const credits = [...new Set(ids)].flatMap((id) => {
     const source = id && guide.source(id);
     if (!source) return [];
-    const year = source.date.slice(0, 4);
-    const date = source.until ? t('source.about', { from: year, to: source.until.slice(0, 4) }) : year;
+    const date = dateOf(source);
     return t('source.credit', { publisher: local(source, 'publisher'), title: local(source, 'title'), date });
   });
   if (credits.length === 0) return null;
