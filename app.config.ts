@@ -81,6 +81,7 @@ const config: ExpoConfig = {
         speechRecognitionPermission: reasons.NSSpeechRecognitionUsageDescription,
       },
     ],
+    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     '@rnmapbox/maps',
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

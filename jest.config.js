@@ -47,5 +47,5 @@ const onPhone = (platform) => {
 
 module.exports = {
   testTimeout: 120_000,
-  projects: [onNode('node'), onPhone('ios'), onPhone('android'), onNode('media')],
+  projects: [onNode('node'), onPhone('ios'), onPhone('android'), onNode('release'), onNode('media')],
 };
