@@ -1,3 +1,2 @@
-export default function SettingsRoute() {
-  return null;
-}
+export { SettingsScreen as default } from '@/components/settings/settings-screen';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/dead-ends';

@@ -17,20 +17,18 @@ export function visitOn(site: Hours, day: Dayjs, holidays?: HolidayCalendar): { 
   return { outlook: hours && !lacksHolidays(hours, day, holidays) ? 'open' : 'unknown', plan };
 }
 
-export function sortByOutlook<T extends Hours>(sites: readonly T[], day: Dayjs, holidays?: HolidayCalendar) {
-  const groups: Record<Outlook, T[]> = { closed: [], open: [], unknown: [] };
-  for (const site of sites) groups[visitOn(site, day, holidays).outlook].push(site);
-  return groups;
+export function countOutlooks(sites: readonly Hours[], day: Dayjs, holidays?: HolidayCalendar) {
+  const counts: Record<Outlook, number> = { closed: 0, open: 0, unknown: 0 };
+  for (const site of sites) counts[visitOn(site, day, holidays).outlook]++;
+  return counts;
 }
 
-/** A month as weeks from Sunday, with null for the days of its neighbours. */
-export function weeksOf(month: Dayjs): (Dayjs | null)[][] {
-  const lead = month.date(1).day();
-  const length = month.daysInMonth();
-  return Array.from({ length: Math.ceil((lead + length) / 7) }, (_, week) =>
-    Array.from({ length: 7 }, (_, weekday) => {
-      const date = week * 7 + weekday - lead + 1;
-      return date >= 1 && date <= length ? month.date(date) : null;
-    }),
-  );
+/** A month's days in weeks that start on Sunday. The first and the last may be short. */
+export function weeksOf(month: Dayjs): Dayjs[][] {
+  const weeks: Dayjs[][] = [];
+  for (let day = month.date(1); day.month() === month.month(); day = day.add(1, 'day')) {
+    if (day.date() === 1 || day.day() === 0) weeks.push([]);
+    weeks.at(-1)?.push(day);
+  }
+  return weeks;
 }

@@ -1,3 +1,7 @@
-export type SharingServices = object;
+import { clearShownPictures } from './picture-cache';
+import { shareText } from './share';
+import type { ShareText } from './share/types';
 
-export const createSharingServices = (): SharingServices => ({});
+export type SharingServices = { shareText: ShareText; clearShownPictures(): Promise<unknown> };
+
+export const createSharingServices = (): SharingServices => ({ shareText, clearShownPictures });

@@ -1,1 +1,4 @@
-export const fakeSharing = () => ({});
+export const fakeSharing = () => ({
+  shareText: jest.fn(async (_text) => 'offered'),
+  clearShownPictures: jest.fn(async () => {}),
+});

@@ -10,6 +10,7 @@ import { Button } from '../ui/button';
 import { Column } from '../ui/card';
 import { EmptyState, Loading } from '../ui/empty-state';
 import { SavedRow } from './saved-row';
+import { TripHeader } from './trip-header';
 
 /** Undo stays until it is answered, so the last row must be able to scroll clear of it. */
 const UNDO_ROOM = 80;
@@ -41,6 +42,7 @@ export function SavedList() {
         data={favourites}
         keyExtractor={keyOf}
         renderItem={renderFavourite}
+        ListHeaderComponent={TripHeader}
         contentContainerStyle={{ paddingBottom: dockHeight + UNDO_ROOM }}
       />
     </Suspense>

@@ -1,4 +1,5 @@
 import { XStack, YStack } from '@tamagui/stacks';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -7,8 +8,10 @@ import { useDistance } from '@/hooks/use-distance';
 import { useText } from '@/hooks/use-text';
 import { useTripDay } from '@/hooks/use-trip-day';
 import type { Site } from '@/lib/catalogue';
+import { isReadyOffline } from '@/lib/offline';
 import { useGuide } from '@/store/use-catalogue';
 import { useFavourites, type Favourite } from '@/store/use-favourites';
+import { useMediaCache } from '@/store/use-media-cache';
 import { PictureRow } from '../explore/picture-row';
 import { useShortVerdict } from '../route/use-short-verdict';
 import { READ_TOGETHER } from '../ui/access-props';
@@ -26,8 +29,10 @@ function ListedRow({ site, action }: { site: Site; action: ReactNode }) {
   const visitBadge = useVisitBadge();
   const distance = useDistance(site);
   const verdict = useShortVerdict(site);
+  const ready = useMediaCache(({ paths }) => isReadyOffline(site, paths));
+  const offline = ready && { icon: CircleCheck, label: t('download.ready') };
   const subtitle = [t(`siteType.${site.type}`), distance].filter(Boolean);
-  const badges = [visitBadge(site, day), verdict].filter((badge) => !!badge);
+  const badges = [visitBadge(site, day), verdict, offline].filter((badge) => !!badge);
 
   return (
     <PictureRow site={site} facts={[...subtitle, ...badges.map(({ label }) => label)]} actions={action}>

@@ -11,6 +11,7 @@ import { IconButton } from '../ui/button';
 import { Column } from '../ui/card';
 import { Heading } from '../ui/text';
 import { SavedList } from './saved-list';
+import { SharedPlan } from './shared-plan';
 
 /** Only the list waits for a catalogue, so that the language and text size can be set before there is one. */
 export function SavedScreen() {
@@ -41,6 +42,7 @@ export function SavedScreen() {
       </Column>
       <CatalogueGate>
         <SavedList />
+        <SharedPlan />
       </CatalogueGate>
     </Screen>
   );
