@@ -1,16 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { readJson } from '../../src/lib/json';
 import { LANGUAGES, type Language } from '../../src/lib/vocabulary';
 
-const videoRecord = z.object({
+const videoRecord = v.object({
   /** Of the facts in the video. Once they differ from the site's, the video is not published. */
-  fingerprint: z.string(),
+  fingerprint: v.string(),
   /** Of a docent video's cover and voice. A change here calls for a new video, but the old one is still true. */
-  look: z.optional(z.string()),
-  description: z.optional(z.object({ en: z.string(), ko: z.string() })),
+  look: v.optional(v.string()),
+  description: v.optional(v.object({ en: v.string(), ko: v.string() })),
 });
 
 export const captionsName = (language: Language) => `docent.${language}.vtt`;

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { readJson } from '../../src/lib/json';
 import { oncePer } from '../../src/lib/memo';
 import type { Sentence } from '../../src/lib/transcript';
@@ -16,8 +16,8 @@ import { scriptsOf } from './script';
 import { speechStamp } from './speak';
 
 /** What `narrate` made a track from, and the hash of the audio that it wrote. */
-const stampSchema = z.object({ source: z.string(), audio: z.string(), durationS: z.number() });
-export type Stamp = z.infer<typeof stampSchema>;
+const stampSchema = v.object({ source: v.string(), audio: v.string(), durationS: v.number() });
+export type Stamp = v.InferOutput<typeof stampSchema>;
 
 /** One language of a site's narration that has, or should have, audio. */
 export type Track = {

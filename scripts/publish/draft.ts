@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import pLimit from 'p-limit';
+import * as v from 'valibot';
 import { catalogueSchema, type Catalogue, type Site, type Source } from '../../src/lib/catalogue';
 import { compileFacility } from '../compile/facilities';
 import { compileHolidays } from '../compile/holidays';
@@ -55,12 +56,14 @@ const compileSources = ({ sources }: Content): Source[] =>
 
 /** Reads the catalogue as the app will, which also puts its fields in one order. */
 function readAsApp(catalogue: Catalogue, contentDir: string, findings: Findings): Catalogue {
-  const { data, error } = catalogueSchema.safeParse(catalogue);
+  const result = v.safeParse(catalogueSchema, catalogue);
+  if (result.success) return result.output;
   // Earlier problems name the same faults by file and line.
-  for (const { path, message } of findings.problems.length > 0 ? [] : (error?.issues ?? [])) {
-    findings.problem({ file: contentDir }, `the app could not read ${describePath(path)}: ${message}`);
+  for (const { path = [], message } of findings.problems.length > 0 ? [] : result.issues) {
+    const fieldPath = describePath(path.map(({ key }) => key as PropertyKey));
+    findings.problem({ file: contentDir }, `the app could not read ${fieldPath}: ${message}`);
   }
-  return data ?? catalogue;
+  return catalogue;
 }
 
 /** Everything that publishing does short of writing the release. What is wrong is in `content.findings`. */

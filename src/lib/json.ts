@@ -1,9 +1,9 @@
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 
 /** Undefined for text that is missing, cut off or of another shape. */
-export function readJson<T>(schema: z.ZodMiniType<T>, text: string | undefined): T | undefined {
+export function readJson<T>(schema: v.GenericSchema<unknown, T>, text: string | undefined): T | undefined {
   try {
-    return schema.safeParse(JSON.parse(text ?? '')).data;
+    return v.parse(schema, JSON.parse(text ?? ''));
   } catch {
     return undefined;
   }

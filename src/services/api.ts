@@ -1,9 +1,9 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 const TIME_LIMIT_MS = 10_000;
 const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
 
-const signedUrl = z.object({ url: z.string(), expiresAt: z.string() });
+const signedUrl = v.object({ url: v.string(), expiresAt: v.string() });
 
 export type Api = {
   /** The backend's address, which also serves the web build. */
@@ -12,7 +12,7 @@ export type Api = {
   /** For pictures and transcripts, which need no signature. */
   publicUrl(path: string): string;
   /** Asks anew on each call. */
-  signedUrl(path: string): Promise<z.infer<typeof signedUrl>>;
+  signedUrl(path: string): Promise<v.InferOutput<typeof signedUrl>>;
 };
 
 /** Null when the address is missing, or is plain HTTP beyond this device where that is not allowed. */
@@ -46,7 +46,7 @@ export function createApi(given: string | undefined, { allowPlainHttp = false } 
     fetchCatalogue: () => getText('/catalogue.json'),
     publicUrl: (path) => [address, ...path.split('/').filter(Boolean).map(encodeURIComponent)].join('/'),
     async signedUrl(path) {
-      const answer = signedUrl.parse(JSON.parse(await getText(`/media-url?path=${encodeURIComponent(path)}`)));
+      const answer = v.parse(signedUrl, JSON.parse(await getText(`/media-url?path=${encodeURIComponent(path)}`)));
       return { ...answer, url: answer.url.startsWith('/') ? address + answer.url : answer.url };
     },
   };

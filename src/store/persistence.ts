@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type * as v from 'valibot';
 import { readJson } from '@/lib/json';
 import type { Services } from '@/services';
 import { noticeStore } from './use-notice';
@@ -25,7 +25,7 @@ export function persist(services: Services, key: string, value: unknown): boolea
 export function storedFields<T extends object>(
   services: Services,
   group: string,
-  schemas: { [K in keyof T]: z.ZodMiniType<T[K]> },
+  schemas: { [K in keyof T]: v.GenericSchema<unknown, T[K]> },
   defaults: T,
 ) {
   const fields = Object.keys(schemas) as (keyof T & string)[];

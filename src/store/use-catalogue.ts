@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { catalogueSchema } from '@/lib/catalogue';
 import { createGuide, type Guide } from '@/lib/guide';
 import { readJson } from '@/lib/json';
@@ -32,7 +33,7 @@ export const catalogueStore = defineStore<CatalogueState>((set, get, services) =
     const answer = JSON.parse(text) as { version: number };
     // The readable copy's own version decides: the recorded one may have outlived its file.
     if (answer.version <= (get().guide?.version ?? -1)) return 'current';
-    const catalogue = catalogueSchema.parse(answer);
+    const catalogue = v.parse(catalogueSchema, answer);
     set({ guide: createGuide(catalogue) });
     await keep(text, catalogue.version);
     return 'updated';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Site } from '@/lib/catalogue';
 import { readJson } from '@/lib/json';
 import { defineStore, hookFor } from './define-store';
@@ -10,14 +10,14 @@ const PREFIX = 'favourite.';
 const keyOf = (siteId: string) => PREFIX + encodeURIComponent(siteId);
 
 /** Keeps the name, so that it outlives its listing. */
-const schema = z.object({
-  siteId: z.string(),
-  savedAt: z.iso.datetime(),
-  name: z.string(),
-  ko: z.optional(z.object({ name: z.optional(z.string()) })),
+const schema = v.object({
+  siteId: v.string(),
+  savedAt: v.pipe(v.string(), v.isoTimestamp()),
+  name: v.string(),
+  ko: v.optional(v.object({ name: v.optional(v.string()) })),
 });
 
-export type Favourite = z.infer<typeof schema>;
+export type Favourite = v.InferOutput<typeof schema>;
 
 /** A damaged value still has its key, which names the site. Only its place in the list is lost. */
 function recover(key: string): Favourite {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { knownWords } from '@/lib/catalogue/parts';
 import { DEFAULT_FILTERS, type Filters } from '@/lib/filters';
 import { FEATURES, SITE_TYPES, TRAVELLER_TYPES } from '@/lib/vocabulary';
@@ -8,13 +8,13 @@ import { editable, storedFields, type Editable } from './persistence';
 type Choices = Filters & { sort: 'name' | 'distance' };
 
 const schemas = {
-  barrierFreeOnly: z.boolean(),
+  barrierFreeOnly: v.boolean(),
   types: knownWords(SITE_TYPES),
   travellerTypes: knownWords(TRAVELLER_TYPES),
   considerations: knownWords(FEATURES),
-  matchAll: z.boolean(),
-  query: z.string(),
-  sort: z.enum(['name', 'distance']),
+  matchAll: v.boolean(),
+  query: v.string(),
+  sort: v.picklist(['name', 'distance']),
 };
 
 const filtersStore = defineStore<Editable<Choices>>((set, _get, services) =>

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { LANGUAGES } from '@/lib/vocabulary';
 import { defineStore, hookFor } from './define-store';
 import { editable, storedFields, type Editable } from './persistence';
@@ -6,14 +6,14 @@ import { editable, storedFields, type Editable } from './persistence';
 export const TEXT_SCALE = { min: 1, max: 1.6 };
 
 const schemas = {
-  textScale: z.number().check(z.gte(TEXT_SCALE.min), z.lte(TEXT_SCALE.max)),
-  highContrast: z.boolean(),
-  appearance: z.enum(['system', 'light', 'dark']),
-  language: z.enum(['system', ...LANGUAGES]),
-  lastCatalogueVersion: z.int(),
+  textScale: v.pipe(v.number(), v.minValue(TEXT_SCALE.min), v.maxValue(TEXT_SCALE.max)),
+  highContrast: v.boolean(),
+  appearance: v.picklist(['system', 'light', 'dark']),
+  language: v.picklist(['system', ...LANGUAGES]),
+  lastCatalogueVersion: v.pipe(v.number(), v.integer()),
 };
 
-export type Settings = { [K in keyof typeof schemas]: z.infer<(typeof schemas)[K]> };
+export type Settings = { [K in keyof typeof schemas]: v.InferOutput<(typeof schemas)[K]> };
 
 const DEFAULTS: Settings = {
   textScale: 1,

@@ -1,11 +1,14 @@
-import * as z from 'zod/mini';
+import dayjs from 'dayjs';
+import * as v from 'valibot';
 import { defineStore, hookFor } from './define-store';
 import { editable, storedFields, type Editable } from './persistence';
 
 /** `day` is a date in Korea, or null for whichever day is today. */
 type Trip = { day: string | null };
 
-export const tripDay = z.nullable(z.iso.date());
+const isCalendarDate = (date: string) => dayjs(date).format('YYYY-MM-DD') === date;
+
+export const tripDay = v.nullable(v.pipe(v.string(), v.isoDate(), v.check(isCalendarDate)));
 
 const tripStore = defineStore<Editable<Trip>>((set, _get, services) =>
   editable(storedFields<Trip>(services, 'trip', { day: tripDay }, { day: null }), set),

@@ -1,5 +1,4 @@
 import { type Colour, mix, shade, tint } from '../paints';
-import { type Motif, type Pen } from '../pen';
 import { blade, type Point, polar, repeat, spokes, times, xy } from '../shapes';
 import type { Motif, Pen } from '../pen';
 import { tangerine } from './produce';

@@ -1,5 +1,4 @@
 import { mix } from '../paints';
-import { type Pen } from '../pen';
 import { times } from '../shapes';
 import type { Pen } from '../pen';
 import { stoneWall } from './rock';

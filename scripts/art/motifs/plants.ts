@@ -1,5 +1,4 @@
 import { mix, shade, tint } from '../paints';
-import { type Motif } from '../pen';
 import { blade, ellipse, frond, type Point, polar, repeat, scatter, spokes, times, xy } from '../shapes';
 import type { Motif } from '../pen';
 

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { router, useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
+import * as v from 'valibot';
 import { useDayNames } from '@/hooks/use-day-names';
 import { useText } from '@/hooks/use-text';
 import { planIds } from '@/lib/share-links';
@@ -60,5 +61,5 @@ function PlanSheet({ ids, day }: { ids: string[]; day?: string | null }) {
 /** A link to someone's plan saves nothing until the traveller agrees. */
 export function SharedPlan() {
   const { plan, day } = useLocalSearchParams();
-  return plan ? <PlanSheet ids={planIds(plan)} day={tripDay.safeParse(day).data} /> : null;
+  return plan ? <PlanSheet ids={planIds(plan)} day={v.is(tripDay, day) ? day : undefined} /> : null;
 }

@@ -11,7 +11,7 @@ type Props<T> = {
   role: 'tab' | 'radio';
   options: readonly { value: T; label: string }[];
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
 };
 
 export function Segmented<T extends string | number>({ label, role, options, value, onChange }: Props<T>) {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { FACILITY_KINDS, FEATURE_VALUES, FEATURES, SITE_TYPES } from '../vocabulary';
 import { mediaFile } from './media';
 import { flag, id, knownRecords, latitude, longitude, optionalText, sourcedNote } from './parts';
@@ -6,18 +6,18 @@ import { route } from './route';
 import { holidayCalendar, schedule } from './schedule';
 import { site } from './site';
 
-const accessibility = z.object({
+const accessibility = v.object({
   siteId: id,
-  feature: z.enum(FEATURES),
-  value: z.enum(FEATURE_VALUES),
+  feature: v.picklist(FEATURES),
+  value: v.picklist(FEATURE_VALUES),
   ...sourcedNote,
 });
 
-const facility = z.object({
+const facility = v.object({
   id,
-  siteId: z.nullable(id),
-  kind: z.enum(FACILITY_KINDS),
-  name: z.string(),
+  siteId: v.nullable(id),
+  kind: v.picklist(FACILITY_KINDS),
+  name: v.string(),
   lat: latitude,
   lng: longitude,
   /** Missing means unknown, which is never shown as accessible. */
@@ -25,37 +25,37 @@ const facility = z.object({
   /** Its exact place is unknown, so it sits at its site's pin. */
   approximate: flag,
   note: optionalText,
-  schedule: z.optional(schedule),
+  schedule: v.optional(schedule),
   source: optionalText,
-  ko: z.optional(z.object({ name: optionalText, note: optionalText })),
+  ko: v.optional(v.object({ name: optionalText, note: optionalText })),
 });
 
-const source = z.object({
+const source = v.object({
   id,
-  publisher: z.string(),
-  title: z.string(),
+  publisher: v.string(),
+  title: v.string(),
   /** `YYYY` or `YYYY-MM`; with `until`, some time between the two. */
-  date: z.string(),
+  date: v.string(),
   until: optionalText,
-  ko: z.optional(z.object({ publisher: optionalText, title: optionalText })),
+  ko: v.optional(v.object({ publisher: optionalText, title: optionalText })),
 });
 
-export const catalogueSchema = z.object({
-  version: z.int().check(z.gte(0)),
+export const catalogueSchema = v.object({
+  version: v.pipe(v.number(), v.integer(), v.minValue(0)),
   sites: knownRecords('type', SITE_TYPES, site),
   facilities: knownRecords('kind', FACILITY_KINDS, facility),
   accessibility: knownRecords('feature', FEATURES, accessibility),
-  routes: z.array(route),
+  routes: v.array(route),
   publishedAt: optionalText,
-  sources: z.optional(z.array(source)),
-  holidays: z.optional(holidayCalendar),
-  media: z.optional(z.record(z.string(), mediaFile)),
+  sources: v.optional(v.array(source)),
+  holidays: v.optional(holidayCalendar),
+  media: v.optional(v.record(v.string(), mediaFile)),
 });
 
-export type Catalogue = z.infer<typeof catalogueSchema>;
-export type Accessibility = z.infer<typeof accessibility>;
-export type Facility = z.infer<typeof facility>;
-export type Source = z.infer<typeof source>;
+export type Catalogue = v.InferOutput<typeof catalogueSchema>;
+export type Accessibility = v.InferOutput<typeof accessibility>;
+export type Facility = v.InferOutput<typeof facility>;
+export type Source = v.InferOutput<typeof source>;
 export type { MediaFile } from './media';
 export type { Route, RouteObstacle, Segment } from './route';
 export type { HolidayCalendar, Schedule, Span, WeeklyRow } from './schedule';

@@ -1,7 +1,7 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { flag, optionalNumber, optionalText } from './parts';
 
-const track = z.object({
+const track = v.object({
   /** Missing where only the script exists, for the device's own voice to read. */
   audioPath: optionalText,
   /** WebVTT. With no audio of its own it is timed to the English, which a device with no voice plays beside it. */
@@ -10,6 +10,6 @@ const track = z.object({
   synthetic: flag,
 });
 
-export const narration = z.object({ en: z.optional(track), ko: z.optional(track) });
+export const narration = v.object({ en: v.optional(track), ko: v.optional(track) });
 
-export type Narration = z.infer<typeof narration>;
+export type Narration = v.InferOutput<typeof narration>;

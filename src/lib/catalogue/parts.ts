@@ -1,18 +1,18 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
-export const id = z.string().check(z.minLength(1));
-export const latitude = z.number().check(z.gte(-90), z.lte(90));
-export const longitude = z.number().check(z.gte(-180), z.lte(180));
-export const optionalText = z.optional(z.string());
-export const optionalNumber = z.optional(z.number());
-export const flag = z.optional(z.boolean());
+export const id = v.pipe(v.string(), v.minLength(1));
+export const latitude = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
+export const longitude = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
+export const optionalText = v.optional(v.string());
+export const optionalNumber = v.optional(v.number());
+export const flag = v.optional(v.boolean());
 
 /** A note in both languages, with the sources that it rests on. */
 export const sourcedNote = {
-  note: z.string(),
-  ko: z.optional(z.object({ note: optionalText })),
+  note: v.string(),
+  ko: v.optional(v.object({ note: optionalText })),
   source: optionalText,
-  otherSources: z.optional(z.array(z.string())),
+  otherSources: v.optional(v.array(v.string())),
 };
 
 const isUnknownWord = (value: unknown, words: readonly string[]) => typeof value === 'string' && !words.includes(value);
@@ -20,10 +20,11 @@ const isUnknownWord = (value: unknown, words: readonly string[]) => typeof value
 const hasUnknownKind = (record: unknown, key: string, kinds: readonly string[]) =>
   isUnknownWord((record as Record<string, unknown> | null | undefined)?.[key], kinds);
 
-function listWithout<T extends z.ZodMiniType>(skip: (item: unknown) => boolean, item: T) {
-  return z.pipe(
-    z.transform((list: unknown) => (Array.isArray(list) ? list.filter((entry) => !skip(entry)) : list)),
-    z.array(item),
+function listWithout<T extends v.GenericSchema>(skip: (item: unknown) => boolean, item: T) {
+  return v.pipe(
+    v.array(v.unknown()),
+    v.filterItems((entry) => !skip(entry)),
+    v.array(item),
   );
 }
 
@@ -31,13 +32,13 @@ function listWithout<T extends z.ZodMiniType>(skip: (item: unknown) => boolean, 
 // still fails the whole catalogue.
 
 export function knownWords<const T extends readonly string[]>(words: T) {
-  return listWithout((word) => isUnknownWord(word, words), z.enum(words));
+  return listWithout((word) => isUnknownWord(word, words), v.picklist(words));
 }
 
-export function knownRecords<T extends z.ZodMiniType>(key: string, kinds: readonly string[], record: T) {
+export function knownRecords<T extends v.GenericSchema>(key: string, kinds: readonly string[], record: T) {
   return listWithout((entry) => hasUnknownKind(entry, key, kinds), record);
 }
 
 export function optionalWord<const T extends readonly string[]>(words: T) {
-  return z.optional(z.catch(z.optional(z.enum(words)), undefined));
+  return v.optional(v.fallback(v.optional(v.picklist(words)), undefined));
 }

@@ -1,15 +1,15 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { ROUTE_OBSTACLES, SURFACES } from '../vocabulary';
 import { flag, id, knownRecords, latitude, longitude, optionalNumber, optionalText, optionalWord } from './parts';
 
-const segment = z.object({
+const segment = v.object({
   fromLat: latitude,
   fromLng: longitude,
   toLat: latitude,
   toLng: longitude,
-  lengthM: z.number().check(z.gte(0)),
+  lengthM: v.pipe(v.number(), v.minValue(0)),
   /** Positive uphill from `from` to `to`; null where there is no reading. */
-  slopePct: z.nullable(z.number()),
+  slopePct: v.nullable(v.number()),
   reported: optionalWord(['level', 'sloped']),
   /** Of a stretch reported as sloped, where the survey gives one. */
   direction: optionalWord(['up', 'down']),
@@ -23,9 +23,9 @@ const segment = z.object({
   file: optionalText,
 });
 
-const obstacle = z.object({
-  kind: z.enum(ROUTE_OBSTACLES),
-  atM: z.number(),
+const obstacle = v.object({
+  kind: v.picklist(ROUTE_OBSTACLES),
+  atM: v.number(),
   lat: latitude,
   lng: longitude,
   heightCm: optionalNumber,
@@ -34,24 +34,24 @@ const obstacle = z.object({
   slopePct: optionalNumber,
   avoidable: flag,
   note: optionalText,
-  ko: z.optional(z.object({ note: optionalText })),
+  ko: v.optional(v.object({ note: optionalText })),
   row: optionalNumber,
   file: optionalText,
 });
 
 const labels = { start: optionalText, end: optionalText, coverage: optionalText };
 
-export const route = z.object({
+export const route = v.object({
   id,
-  segments: z.array(segment),
-  obstacles: z.optional(knownRecords('kind', ROUTE_OBSTACLES, obstacle)),
+  segments: v.array(segment),
+  obstacles: v.optional(knownRecords('kind', ROUTE_OBSTACLES, obstacle)),
   source: optionalText,
-  otherSources: z.optional(z.array(z.string())),
+  otherSources: v.optional(v.array(v.string())),
   file: optionalText,
   ...labels,
-  ko: z.optional(z.object(labels)),
+  ko: v.optional(v.object(labels)),
 });
 
-export type Route = z.infer<typeof route>;
-export type Segment = z.infer<typeof segment>;
-export type RouteObstacle = z.infer<typeof obstacle>;
+export type Route = v.InferOutput<typeof route>;
+export type Segment = v.InferOutput<typeof segment>;
+export type RouteObstacle = v.InferOutput<typeof obstacle>;

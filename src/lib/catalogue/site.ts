@@ -1,37 +1,37 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { CAUTIONS, MAIN_OBSTACLES, SITE_TYPES, SUIT_QUALIFIERS, SUIT_REASONS, TRAVELLER_TYPES } from '../vocabulary';
 import { narration } from './narration';
 import { id, knownRecords, knownWords, latitude, longitude, optionalText, optionalWord, sourcedNote } from './parts';
 import { schedule, weeklyRow } from './schedule';
 import { docentVideo, video360 } from './video';
 
-const traveller = z.enum(TRAVELLER_TYPES);
-const nullableText = z.nullable(z.string());
+const traveller = v.picklist(TRAVELLER_TYPES);
+const nullableText = v.nullable(v.string());
 
-const suit = z.object({ traveller, qualifiers: knownWords(SUIT_QUALIFIERS), reasons: knownWords(SUIT_REASONS) });
+const suit = v.object({ traveller, qualifiers: knownWords(SUIT_QUALIFIERS), reasons: knownWords(SUIT_REASONS) });
 
-export const site = z.object({
+export const site = v.object({
   id,
-  name: z.string(),
-  type: z.enum(SITE_TYPES),
+  name: v.string(),
+  type: v.picklist(SITE_TYPES),
   lat: latitude,
   lng: longitude,
-  address: z.string(),
+  address: v.string(),
   phone: nullableText,
-  description: z.string(),
-  hours: z.array(weeklyRow),
+  description: v.string(),
+  hours: v.array(weeklyRow),
   closedNote: nullableText,
-  barrierFree: z.boolean(),
+  barrierFree: v.boolean(),
   travellerTypes: knownWords(TRAVELLER_TYPES),
-  photoPath: z.string(),
+  photoPath: v.string(),
   video360Path: nullableText,
   docentVideoPath: nullableText,
   narrationPath: nullableText,
   routeId: nullableText,
-  updatedAt: z.string(),
+  updatedAt: v.string(),
 
-  ko: z.optional(
-    z.object({
+  ko: v.optional(
+    v.object({
       name: optionalText,
       address: optionalText,
       description: optionalText,
@@ -39,22 +39,22 @@ export const site = z.object({
       photoAlt: optionalText,
     }),
   ),
-  sources: z.optional(z.array(z.string())),
-  schedule: z.optional(schedule),
+  sources: v.optional(v.array(v.string())),
+  schedule: v.optional(schedule),
   hoursSource: optionalText,
-  stepFree: z.optional(z.object(sourcedNote)),
-  cautions: z.optional(knownWords(CAUTIONS)),
-  obstacle: z.optional(z.object({ kind: optionalWord(MAIN_OBSTACLES), avoidable: z.boolean(), ...sourcedNote })),
-  suits: z.optional(knownRecords('traveller', TRAVELLER_TYPES, suit)),
-  support: z.optional(knownRecords('traveller', TRAVELLER_TYPES, z.object({ traveller, ...sourcedNote }))),
+  stepFree: v.optional(v.object(sourcedNote)),
+  cautions: v.optional(knownWords(CAUTIONS)),
+  obstacle: v.optional(v.object({ kind: optionalWord(MAIN_OBSTACLES), avoidable: v.boolean(), ...sourcedNote })),
+  suits: v.optional(knownRecords('traveller', TRAVELLER_TYPES, suit)),
+  support: v.optional(knownRecords('traveller', TRAVELLER_TYPES, v.object({ traveller, ...sourcedNote }))),
   thumbnailPath: optionalText,
   photoAlt: optionalText,
   /** The picture's average colour, shown while it loads. */
   photoColor: optionalText,
-  narration: z.optional(narration),
-  video360: z.optional(video360),
-  docentVideo: z.optional(docentVideo),
+  narration: v.optional(narration),
+  video360: v.optional(video360),
+  docentVideo: v.optional(docentVideo),
 });
 
-export type Site = z.infer<typeof site>;
-export type Suit = z.infer<typeof suit>;
+export type Site = v.InferOutput<typeof site>;
+export type Suit = v.InferOutput<typeof suit>;

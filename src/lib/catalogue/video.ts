@@ -1,13 +1,13 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { flag, optionalText } from './parts';
 
-export const video360 = z.object({
+export const video360 = v.object({
   illustrated: flag,
   description: optionalText,
-  ko: z.optional(z.object({ description: optionalText })),
+  ko: v.optional(v.object({ description: optionalText })),
 });
 
-export const docentVideo = z.object({
+export const docentVideo = v.object({
   illustrated: flag,
-  captions: z.optional(z.object({ en: optionalText, ko: optionalText })),
+  captions: v.optional(v.object({ en: optionalText, ko: optionalText })),
 });

@@ -1,9 +1,10 @@
+import * as v from 'valibot';
 import { catalogueSchema } from '@/lib/catalogue';
 import { fixtureCatalogue, inventSite } from '../../support/fixture-catalogue';
 
 test('a catalogue with only the required fields loads whole, whatever its number of sites', () => {
-  expect(catalogueSchema.parse(fixtureCatalogue())).toEqual(fixtureCatalogue());
-  expect(catalogueSchema.parse(fixtureCatalogue({ sites: [] })).sites).toEqual([]);
+  expect(v.parse(catalogueSchema, fixtureCatalogue())).toEqual(fixtureCatalogue());
+  expect(v.parse(catalogueSchema, fixtureCatalogue({ sites: [] })).sites).toEqual([]);
 });
 
 test('fields and kinds from a later release are skipped', () => {
@@ -16,7 +17,7 @@ test('fields and kinds from a later release are skipped', () => {
     facilities: [{ kind: 'hoist' }],
     accessibility: [{ feature: 'quietRoom' }],
   });
-  const { sites, facilities, accessibility } = catalogueSchema.parse(later);
+  const { sites, facilities, accessibility } = v.parse(catalogueSchema, later);
   expect(sites).toEqual([inventSite('hill', { travellerTypes: ['senior'] })]);
   expect([facilities, accessibility]).toEqual([[], []]);
 });
@@ -24,6 +25,6 @@ test('fields and kinds from a later release are skipped', () => {
 test.each([{ lat: '33' }, { type: undefined }, { hours: [{ day: 7, open: '09:00', close: '18:00' }] }])(
   'a site with %j fails the whole catalogue',
   (fault) => {
-    expect(catalogueSchema.safeParse(fixtureCatalogue({ sites: [inventSite('hill', fault)] })).success).toBe(false);
+    expect(v.safeParse(catalogueSchema, fixtureCatalogue({ sites: [inventSite('hill', fault)] })).success).toBe(false);
   },
 );

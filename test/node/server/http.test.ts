@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { cpSync, readFileSync, symlinkSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
+import * as v from 'valibot';
 import { publish } from '../../../scripts/publish';
 import { MEDIA_PARTS } from '../../../scripts/publish/parts';
 import { createServer } from '../../../server/app';
@@ -50,7 +51,7 @@ describe('the catalogue', () => {
     const { headers, body } = await get('/catalogue.json', { 'accept-encoding': accepted });
     expect(headers['content-encoding']).toBe(encoding);
     expect(headers).toMatchObject({ vary: 'accept-encoding', 'access-control-allow-origin': '*' });
-    expect(catalogueSchema.parse(JSON.parse(unpack(body))).sites).toHaveLength(2);
+    expect(v.parse(catalogueSchema, JSON.parse(unpack(body))).sites).toHaveLength(2);
   });
 
   test('is not sent again until it changes, and a running server takes up the change at once', async () => {
