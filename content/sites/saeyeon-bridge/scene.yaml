@@ -14,5 +14,5 @@ cover:
 around:
   setting: open
   colour: grass
-  landmark: sailBridge
+  landmark: harbourBridge
   motifs: [pine, rocks, bush, fishingBoat]
