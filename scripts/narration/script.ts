@@ -11,7 +11,8 @@ const WORDS = { min: 170, max: 240 };
 const LANGUAGE_NAMES = { en: 'English', ko: 'Korean' };
 const HANGUL = /\p{Script=Hangul}/u;
 /** A full stop that follows an initial or a title, as in "St. Andrew", ends no sentence. */
-const SENTENCE_BREAK = /(?<=[.?!]["”’]?)(?<!\b(?:[A-Z]|St|Mt|Mr|Mrs|Ms|Dr|No)\.) (?=["“‘]?[A-Z\d\p{Script=Hangul}])/u;
+export const SENTENCE_BREAK =
+  /(?<=[.?!]["”’]?)(?<!\b(?:[A-Z]|St|Mt|Mr|Mrs|Ms|Dr|No)\.) (?=["“‘]?[A-Z\d\p{Script=Hangul}])/u;
 
 type Line = { sentence: Sentence; place: Place };
 export type Scripts = Record<Language, Sentence[]>;
