@@ -6,6 +6,7 @@ import { useLook } from '@/hooks/use-look';
 import { useCatalogue } from '@/store/use-catalogue';
 import { usePosition } from '@/store/use-position';
 import { NoticeToast } from './notice-toast';
+import { SystemBars } from './system-bars';
 
 export function AppShell() {
   const { palette, reduceMotion } = useLook();
@@ -32,6 +33,7 @@ export function AppShell() {
           contentStyle: { backgroundColor: palette.paper },
         }}
       />
+      <SystemBars />
       <NoticeToast />
     </YStack>
   );

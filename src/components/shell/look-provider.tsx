@@ -1,6 +1,5 @@
 import { TamaguiProvider } from '@tamagui/core';
 import { useLocales } from 'expo-localization';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
@@ -33,7 +32,6 @@ export function LookProvider({ children }: { children: ReactNode }) {
     <LookContext value={{ palette, dark, highContrast, textScale, reduceMotion, language }}>
       <I18nextProvider i18n={translator}>
         <TamaguiProvider config={tamaguiConfig} defaultTheme={theme}>
-          <StatusBar style={dark ? 'light' : 'dark'} />
           {children}
         </TamaguiProvider>
       </I18nextProvider>
