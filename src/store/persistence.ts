@@ -16,7 +16,8 @@ export function persist(services: Services, key: string, value: unknown): boolea
     else storage.set(key, JSON.stringify(value));
     return true;
   } catch {
-    noticeStore(services).getState().show({ message: 'errors.saveFailed' });
+    // An open sheet covers the toast, so it must not time out.
+    noticeStore(services).getState().show({ message: 'errors.saveFailed', persistent: true });
     return false;
   }
 }

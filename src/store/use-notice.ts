@@ -6,6 +6,8 @@ export type Notice = {
   values?: Record<string, string | number>;
   /** A notice with an action stays until it is answered or dismissed, however long reaching it takes. */
   action?: { label: ParseKeys; run(): void };
+  /** Disables the timeout of a notice that has no action. */
+  persistent?: boolean;
   onDismiss?(): void;
 };
 

@@ -66,7 +66,7 @@ export function NoticeToast() {
   useEffect(() => {
     if (!notice || !message) return;
     announce(message);
-    if (notice.action) return;
+    if (notice.action || notice.persistent) return;
     const timer = setTimeout(dismiss, READING_TIME_MS);
     return () => clearTimeout(timer);
   }, [notice, message, announce, dismiss]);

@@ -17,7 +17,10 @@ export function createStorage(): Storage {
   return {
     get: (key) => mmkv.getString(key),
     set: (key, value) => mmkv.set(key, value),
-    remove: (key) => void mmkv.remove(key),
+    remove(key) {
+      // Unlike `set`, MMKV's `remove` does not throw: it returns false for a failed write and for a missing key.
+      if (!mmkv.remove(key) && mmkv.contains(key)) throw new Error(`MMKV failed to remove key "${key}"`);
+    },
     keys: () => mmkv.getAllKeys(),
     onOutsideChange,
   };
