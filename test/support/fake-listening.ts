@@ -49,7 +49,11 @@ export function fakeAudio() {
           sound.state = state;
           onStatus({ state, positionS: sound.positionS, durationS: 60 });
         },
-        play: () => void (sound.state = audio.outcome(uri)),
+        playSource(sourceUri, positionS) {
+          Object.assign(sound, { uri: sourceUri, positionS });
+          sound.play();
+        },
+        play: () => void (sound.state = audio.outcome(sound.uri)),
         pause: () => void (sound.state = 'paused'),
         seek: (seconds) => void (sound.positionS = seconds),
         setRate: (next) => void (sound.rate = next),
@@ -65,10 +69,10 @@ export function fakeAudio() {
   return audio;
 }
 
-export const fakeDeviceVoice = (available = false) => ({
-  available: async () => available,
-  say: jest.fn(),
-  hush: jest.fn(),
+export const fakeDeviceVoice = (isAvailable = false) => ({
+  isAvailable: async () => isAvailable,
+  speak: jest.fn(),
+  stop: jest.fn(),
 });
 
 export const fakeListening = () => ({

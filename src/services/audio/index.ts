@@ -1,93 +1,111 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
-import type { AudioService, Sound, SoundOptions, SoundState } from './types';
+import { setAudioModeAsync, type AudioStatus } from 'expo-audio';
+import { createPlayerPool } from './player-pool';
+import type { AudioService, FileSound, SoundOptions, SoundState } from './types';
 
-const TICK_MS = 250;
+/** On iOS this is the time-domain algorithm, which is meant for speech. */
+const PITCH_CORRECTION = 'medium';
 
-// If the system refuses, as during a call, playing is still worth a try.
+// If the system refuses, as during a call, playback is still attempted.
 const restoreSession = () =>
   setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    // Lock-screen controls need this, and without those Android stops the sound after a few minutes.
+    // Lock-screen controls need this, and without those Android stops playback after a few minutes.
     interruptionMode: 'doNotMix',
     allowsRecording: false,
     shouldRouteThroughEarpiece: false,
   }).catch(() => {});
 
-function start(uri: string, { startS, rate, nowPlaying, onStatus }: SoundOptions): Sound {
-  const player = createAudioPlayer({ uri }, { updateInterval: TICK_MS });
-  let loaded = false;
-  let closed = false;
-  /** Asked to play, and not yet heard. */
-  let starting = true;
-  /** Where a seek is heading. Until it lands, the player still reports the place that it left. */
-  let target = startS > 0 ? { seconds: startS } : undefined;
+export function createAudioService(): AudioService {
+  const { acquirePlayer, releasePlayer } = createPlayerPool();
 
-  function fail() {
-    if (!closed) onStatus({ state: 'failed', positionS: 0, durationS: 0 });
-  }
+  function start(uri: string, { startS, rate, nowPlaying, onStatus }: SoundOptions): FileSound {
+    const player = acquirePlayer(nowPlaying);
+    let isLoaded = false;
+    let isClosed = false;
+    let isPlayPending = false;
+    /** Until a seek completes, the player still reports its previous position. */
+    let pendingSeek: { seconds: number } | undefined;
 
-  async function land() {
-    const aim = target;
-    // Without a tolerance of zero, iOS lands wherever is quickest.
-    if (aim) await player.seekTo(aim.seconds, 0, 0);
-    if (target === aim) target = undefined;
-  }
-
-  async function begin() {
-    await restoreSession();
-    if (closed || !starting) return;
-    player.setPlaybackRate(rate, 'high');
-    player.play();
-  }
-
-  function stateOf(status: AudioStatus): SoundState {
-    if (status.didJustFinish) return 'ended';
-    // Asked afresh, since an event may have been on its way when the player was paused.
-    if (player.playing) return 'playing';
-    return starting || (status.isBuffering && status.timeControlStatus !== 'paused') ? 'waiting' : 'paused';
-  }
-
-  const subscription = player.addListener('playbackStatusUpdate', (status) => {
-    if (status.error) return fail();
-    if (status.isLoaded && !loaded) {
-      loaded = true;
-      land().then(begin).catch(fail);
+    function reportFailure() {
+      if (!isClosed) onStatus({ state: 'failed', positionS: 0, durationS: 0 });
     }
-    const state = stateOf(status);
-    if (state === 'playing') starting = false;
-    onStatus({ state, positionS: target?.seconds ?? status.currentTime, durationS: Math.max(status.duration, 0) });
-  });
-  // At once, because Android lets a playback service start only while the app is in front.
-  player.setActiveForLockScreen(true, nowPlaying, { showSeekBackward: true, showSeekForward: true });
 
-  return {
-    play() {
-      starting = true;
-      if (loaded) begin().catch(fail);
-    },
-    pause() {
-      starting = false;
-      player.pause();
-    },
-    seek(seconds) {
-      target = { seconds };
-      if (loaded) land().catch(fail);
-    },
-    setRate(next) {
-      rate = next;
-      // To iOS a rate above zero means "play", so a paused player gets it only when it next starts.
-      if (!player.paused || player.isBuffering) player.setPlaybackRate(rate, 'high');
-    },
-    close() {
-      closed = true;
-      subscription.remove();
-      player.pause();
-      player.clearLockScreenControls();
-      player.remove();
-      player.release();
-    },
-  };
+    async function applyPendingSeek() {
+      const seek = pendingSeek;
+      // The default tolerance on iOS is infinite.
+      if (seek) await player.seekTo(seek.seconds, 0, 0);
+      if (pendingSeek === seek) pendingSeek = undefined;
+    }
+
+    async function applyPendingPlay() {
+      if (isPlayPending) await restoreSession();
+      if (!isPlayPending || !isLoaded) return;
+      player.setPlaybackRate(rate, PITCH_CORRECTION);
+      player.play();
+    }
+
+    // Reads the player's properties where an event that was already queued could be out of date.
+    function getState(status: AudioStatus): SoundState {
+      if (status.didJustFinish && isLoaded) return 'ended';
+      if (player.playing) return 'playing';
+      return isPlayPending || (status.isBuffering && status.timeControlStatus !== 'paused') ? 'waiting' : 'paused';
+    }
+
+    const subscription = player.addListener('playbackStatusUpdate', (status) => {
+      if (status.error) return reportFailure();
+      if (!isLoaded && player.isLoaded) {
+        isLoaded = true;
+        applyPendingSeek().then(applyPendingPlay).catch(reportFailure);
+      }
+      const state = getState(status);
+      if (state === 'playing') {
+        isPlayPending = false;
+        // After an interruption such as a call, iOS resumes at a rate of 1.
+        if (status.playbackRate !== rate) player.setPlaybackRate(rate, PITCH_CORRECTION);
+      }
+      onStatus({
+        state,
+        positionS: pendingSeek?.seconds ?? status.currentTime,
+        durationS: isLoaded ? status.duration : 0,
+      });
+    });
+
+    const sound: FileSound = {
+      playSource(sourceUri, seconds) {
+        isLoaded = false;
+        isPlayPending = true;
+        pendingSeek = { seconds };
+        // A playing player would start the new source at 0, before the seek.
+        player.pause();
+        player.replace({ uri: sourceUri });
+      },
+      play() {
+        isPlayPending = true;
+        if (isLoaded) applyPendingPlay().catch(reportFailure);
+      },
+      pause() {
+        isPlayPending = false;
+        player.pause();
+      },
+      seek(seconds) {
+        pendingSeek = { seconds };
+        if (isLoaded) applyPendingSeek().catch(reportFailure);
+      },
+      setRate(nextRate) {
+        rate = nextRate;
+        player.setPlaybackRate(rate, PITCH_CORRECTION);
+      },
+      close() {
+        isClosed = true;
+        isPlayPending = false;
+        subscription.remove();
+        releasePlayer(player);
+      },
+    };
+    sound.playSource(uri, startS);
+    return sound;
+  }
+
+  return { start, restoreSession };
 }
-
-export const createAudioService = (): AudioService => ({ start, restoreSession });

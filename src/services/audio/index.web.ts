@@ -1,9 +1,9 @@
 import { SKIP_S } from '@/lib/playback';
-import type { AudioService, Sound, SoundOptions, SoundState } from './types';
+import type { AudioService, FileSound, SoundOptions, SoundState } from './types';
 
 const EVENTS = ['durationchange', 'playing', 'waiting', 'timeupdate', 'pause', 'ended', 'error'];
 
-function stateOf(element: HTMLAudioElement): SoundState {
+function getState(element: HTMLAudioElement): SoundState {
   if (element.error) return 'failed';
   if (element.ended) return 'ended';
   if (element.paused) return 'paused';
@@ -30,33 +30,36 @@ function showOnLockScreen(element: HTMLAudioElement, shown: SoundOptions['nowPla
 /** A bare element: expo-audio's web player reports no stall, and leaves a refused play as an uncaught error. */
 export function createAudioService(): AudioService {
   // Safari lets an element play by script once a tap has played it, so the same one serves every narration.
-  let shared: HTMLAudioElement | undefined;
+  let sharedElement: HTMLAudioElement | undefined;
 
-  function start(uri: string, { startS, rate, nowPlaying, onStatus }: SoundOptions): Sound {
-    const element = (shared ??= new Audio());
-    const open = new AbortController();
-    function report() {
-      if (open.signal.aborted) return;
+  function start(uri: string, { startS, rate, nowPlaying, onStatus }: SoundOptions): FileSound {
+    const element = (sharedElement ??= new Audio());
+    const subscription = new AbortController();
+    function reportStatus() {
+      if (subscription.signal.aborted) return;
       const durationS = Number.isFinite(element.duration) ? element.duration : 0;
-      onStatus({ state: stateOf(element), positionS: element.currentTime, durationS });
+      onStatus({ state: getState(element), positionS: element.currentTime, durationS });
     }
-    const sound: Sound = {
-      play: () => void element.play().catch(report),
+    const sound: FileSound = {
+      playSource(sourceUri, seconds) {
+        element.src = sourceUri;
+        sound.seek(seconds);
+        sound.play();
+      },
+      play: () => void element.play().catch(reportStatus),
       pause: () => element.pause(),
       seek: (seconds) => void (element.currentTime = seconds),
-      setRate: (next) => void (element.playbackRate = element.defaultPlaybackRate = next),
+      setRate: (nextRate) => void (element.playbackRate = element.defaultPlaybackRate = nextRate),
       close() {
-        open.abort();
+        subscription.abort();
         element.removeAttribute('src');
         element.load();
         showOnLockScreen(element, null);
       },
     };
-    for (const event of EVENTS) element.addEventListener(event, report, { signal: open.signal });
-    element.src = uri;
-    sound.seek(startS);
+    for (const event of EVENTS) element.addEventListener(event, reportStatus, { signal: subscription.signal });
     sound.setRate(rate);
-    sound.play();
+    sound.playSource(uri, startS);
     showOnLockScreen(element, nowPlaying);
     return sound;
   }

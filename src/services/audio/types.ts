@@ -20,9 +20,14 @@ export type Sound = {
   close(): void;
 };
 
+export type FileSound = Sound & {
+  /** Plays `uri` from `startS` instead of the current source, and keeps the lock-screen controls. */
+  playSource(uri: string, startS: number): void;
+};
+
 export type AudioService = {
   /** Starts playing. One sound is open at a time. */
-  start(uri: string, options: SoundOptions): Sound;
+  start(uri: string, options: SoundOptions): FileSound;
   /** Sets the phone up for playback again, after something else, such as speech recognition, has changed that. */
   restoreSession(): Promise<void>;
 };
