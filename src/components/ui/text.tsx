@@ -3,7 +3,7 @@ import { useLook } from '@/hooks/use-look';
 import type { ColorName } from '@/lib/palette';
 import type { Language } from '@/lib/vocabulary';
 
-const VARIANTS = {
+export const VARIANTS = {
   poster: { size: 38, line: 48, strong: true },
   display: { size: 28, line: 36, strong: true },
   title: { size: 22, line: 29, strong: true },
