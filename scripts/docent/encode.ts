@@ -12,7 +12,7 @@ const X264 = `keyint=infinite:scenecut=0:bframes=${BEAT_S * FRAMES_PER_S - 1}:b-
 const OUTPUT = [
   `-c:v libx264 -threads 1 -qp 32 -x264-params ${X264} -pix_fmt yuv420p`,
   '-colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1 -color_range tv',
-  '-c:a aac -ar 16000 -b:a 24k -map_metadata -1 -metadata:s:a language=eng -bitexact -movflags +faststart',
+  '-c:a aac -ar 16000 -b:a 22k -map_metadata -1 -metadata:s:a language=eng -bitexact -movflags +faststart',
 ].flatMap((options) => options.split(' '));
 
 function filterGraph(slides: string[], { dissolvesS, tempo, delayS }: Timing): string {

@@ -12,7 +12,7 @@ import { inScratchFolder, speak, speechStamp } from '../narration/speak';
 import { encodeSlides } from './encode';
 import { captionsName, findVideo } from './record';
 import { drawSlide } from './slides';
-import { linesOf, storyboard } from './storyboard';
+import { buildStoryboard, listLines } from './storyboard';
 import { fitSpeech } from './timing';
 
 const SPEECH_CACHE = join('.cache', 'speech');
@@ -32,7 +32,7 @@ export async function renderDocent(site: LoadedSite, respellings: Respellings): 
   const coverFile = findCover(site.dir);
   if (!coverFile) throw new Error('the site has no cover picture');
   const cover = await readFile(coverFile);
-  const scenes = storyboard(site);
+  const scenes = buildStoryboard(site);
   const sentences = scenes.flatMap(({ lines }) => lines.map(({ en }, n) => ({ text: en, opensParagraph: n === 0 })));
   const record = {
     fingerprint: fingerprint(scenes),
@@ -53,7 +53,7 @@ export async function renderDocent(site: LoadedSite, respellings: Respellings): 
     await copyFile(join(dir, 'docent.mp4'), join(site.dir, 'docent.mp4'));
   });
   for (const language of LANGUAGES) {
-    const captions = linesOf(scenes).map((line, n) => ({ ...timing.cues[n]!, text: line[language] }));
+    const captions = listLines(scenes).map((line, n) => ({ ...timing.cues[n]!, text: line[language] }));
     await writeFile(join(site.dir, captionsName(language)), writeVtt(captions));
   }
   await writeFile(recordFile, `${JSON.stringify(record, null, 2)}\n`);

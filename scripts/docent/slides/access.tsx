@@ -3,9 +3,9 @@ import en from '../../../locales/core/en.json';
 import ko from '../../../locales/core/ko.json';
 import { FEATURES, type Feature } from '../../../src/lib/vocabulary';
 import type { Hazard } from '../facts';
-import { capitalised, HAZARD_NOUNS, type Status } from '../sentences';
+import { capitalise, HAZARD_NOUNS, type Status } from '../sentences';
 import type { SlideOf } from '../storyboard';
-import { Badge, Card, COLOURS, Icon, Page, Row, Words, type Mood } from './parts';
+import { Badge, Card, COLOURS, Icon, NoteCard, Page, Row, Words, type Mood } from './parts';
 
 const FEATURE_SHAPES: Record<Feature, string> = {
   toilet: lucide.Toilet,
@@ -57,12 +57,12 @@ export const FeaturesSlide = ({ statuses }: SlideOf<'features'>) => (
   </Page>
 );
 
-const PART_ONLY_CARD = { shape: lucide.Contrast, text: { en: 'Step-free in part', ko: ko.badge.caution.partOnly } };
+const PART_ONLY_CARD = { shape: lucide.Contrast, text: { en: 'Step-free in part', ko: '일부만 계단 없음' } };
 
 export function HazardsSlide({ hazards, unavoidable, partOnly, note }: SlideOf<'hazards'>) {
   const cards = hazards.map((hazard) => ({
     shape: HAZARD_SHAPES[hazard],
-    text: { ...HAZARD_NOUNS[hazard], en: capitalised(HAZARD_NOUNS[hazard].en) },
+    text: { ...HAZARD_NOUNS[hazard], en: capitalise(HAZARD_NOUNS[hazard].en) },
     mood: (hazard === unavoidable ? 'bad' : 'warn') as Mood,
   }));
   if (partOnly) cards.push({ ...PART_ONLY_CARD, mood: 'warn' });
@@ -84,17 +84,7 @@ export function HazardsSlide({ hazards, unavoidable, partOnly, note }: SlideOf<'
             </Row>
           ))}
         </Row>
-        {showsNote && (
-          <Card
-            flex={1}
-            padding="0 36px"
-            justifyContent="center"
-            fontSize={note.length > 150 ? 42 : 46}
-            lineHeight={1.3}
-          >
-            {note}
-          </Card>
-        )}
+        {showsNote && <NoteCard note={note} />}
       </Row>
     </Page>
   );

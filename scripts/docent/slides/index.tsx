@@ -18,10 +18,10 @@ const FONTS = [pretendard('Medium', 500), pretendard('Bold', 700)];
 
 /** The only slide that lets the cover show through. */
 const TitleSlide = ({ name }: SlideOf<'title'>) => (
-  <Frame background="transparent" padding={MARGIN} justifyContent="flex-end" alignItems="flex-start" gap={12}>
-    <Label />
-    <Card padding="22px 40px 26px">
-      <Words text={name} size={name.en.length > 22 ? 60 : 76} />
+  <Frame background="transparent" padding={`34px ${MARGIN}px`} justifyContent="flex-end" alignItems="flex-start">
+    <Card padding="16px 36px 20px">
+      <Words text={name} size={name.en.length > 22 ? 54 : 64} />
+      <Label padding="6px 0 0" fontSize={28} />
     </Card>
   </Frame>
 );
@@ -50,7 +50,7 @@ function layOut(slide: Slide) {
     case 'route':
       return <RouteSlide {...slide} />;
     case 'noRoute':
-      return <NoRouteSlide />;
+      return <NoRouteSlide {...slide} />;
     case 'farewell':
       return <FarewellSlide />;
   }

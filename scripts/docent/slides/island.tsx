@@ -1,7 +1,7 @@
 import type { FeatureCollection, MultiPolygon } from 'geojson';
 import drawing from '../../../src/lib/island/drawing.json';
 import { LANDMARKS } from '../facts';
-import { capitalised } from '../sentences';
+import { capitalise } from '../sentences';
 import type { SlideOf } from '../storyboard';
 import { COLOURS, Frame, FRAME, Label, MARGIN, Row, Words } from './parts';
 import { lineThrough, projection } from './projection';
@@ -20,10 +20,10 @@ const outlinesOf = (kind: string) =>
 const [COAST, BANDS] = [outlinesOf('coast').join(''), outlinesOf('band')];
 const MARKS = LANDMARKS.map((landmark) => ({ ...landmark, ...project(landmark) }));
 
-export function IslandSlide({ pin, place }: SlideOf<'island'>) {
+export function IslandSlide({ pin, location }: SlideOf<'island'>) {
   const at = project(pin);
   // A name goes under its mark, unless the pin stands there: then it goes to the far side.
-  const placeName = ({ x, y }: typeof at) => {
+  const positionLabel = ({ x, y }: typeof at) => {
     const isCovered = Math.abs(at.x - x) < 125 && at.y > y + 14 && at.y < y + 150;
     return isCovered ? { left: x - 150 + (at.x > x ? -135 : 135), top: y - 26 } : { left: x - 150, top: y + 12 };
   };
@@ -52,7 +52,7 @@ export function IslandSlide({ pin, place }: SlideOf<'island'>) {
         <Row
           key={mark.name.en}
           position="absolute"
-          {...placeName(mark)}
+          {...positionLabel(mark)}
           width={300}
           justifyContent="center"
           fontSize={42}
@@ -60,7 +60,7 @@ export function IslandSlide({ pin, place }: SlideOf<'island'>) {
           {mark.name.en}
         </Row>
       ))}
-      <Words text={{ ...place, en: capitalised(place.en) }} size={58} position="absolute" left={MARGIN} top={24} />
+      <Words text={{ ...location, en: capitalise(location.en) }} size={58} position="absolute" left={MARGIN} top={24} />
       <Label position="absolute" bottom={MARGIN} right={MARGIN} />
     </Frame>
   );

@@ -44,6 +44,13 @@ export const Words = ({ text, size = 46, ...style }: BoxProps & { text: Bilingua
   </Stack>
 );
 
+export const NoteCard = ({ note }: { note: string }) => (
+  <Card flex={1} padding="0 36px" justifyContent="center" fontSize={note.length > 150 ? 42 : 46} lineHeight={1.3}>
+    {/* A non-breaking space keeps each figure with its unit. */}
+    {note.replace(/(?<=\d) (?=[ck]?m\b)/g, '\u00a0')}
+  </Card>
+);
+
 export const Frame = (props: BoxProps) => (
   <Stack {...FRAME} background={COLOURS.paper} color={COLOURS.ink} fontSize={46} lineHeight={1.2} {...props} />
 );

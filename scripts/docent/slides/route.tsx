@@ -2,9 +2,8 @@ import { RouteOff } from 'lucide-static';
 import { formatDistance } from '../../../src/lib/geo';
 import { formatSlope, GENTLE_LIMIT_PCT, RAMP_LIMIT_PCT, slopeBand, type Grade } from '../../../src/lib/route/slope';
 import type { RouteFacts } from '../facts';
-import { NO_ROUTE } from '../sentences';
 import type { SlideOf } from '../storyboard';
-import { Card, COLOURS, Icon, Page, Row, Stack, Words } from './parts';
+import { Card, COLOURS, Icon, NoteCard, Page, Row, Stack, Words } from './parts';
 import { lineThrough, projection } from './projection';
 
 const MAP = { width: 700, height: 470, inset: 56 };
@@ -65,7 +64,7 @@ export function RouteSlide({ route, partial }: SlideOf<'route'>) {
   const { strokes, lengthM, steepestPct } = route;
   const legend = Object.entries(BANDS).filter(([name]) => strokes.some(({ grade }) => bandOf(grade) === name));
   return (
-    <Page title={partial ? { en: 'Surveyed stretch', ko: '조사 구간' } : { en: 'Surveyed route', ko: '조사된 경로' }}>
+    <Page title={partial ? { en: 'Mapped stretch', ko: '안내 구간' } : { en: 'Mapped route', ko: '안내 경로' }}>
       <Row gap={24} alignItems="stretch">
         <RouteMap strokes={strokes} />
         <Card flex={1} padding="0 36px" justifyContent="center" gap={22}>
@@ -89,13 +88,22 @@ export function RouteSlide({ route, partial }: SlideOf<'route'>) {
   );
 }
 
-export const NoRouteSlide = () => (
-  <Page title={{ en: 'Route', ko: '경로' }}>
-    <Card flex={1} alignItems="center" justifyContent="center" gap={36}>
-      <Row padding={44} borderRadius={120} background={COLOURS.mutedTint}>
-        <Icon shape={RouteOff} size={120} colour={COLOURS.muted} />
-      </Row>
-      <Words text={NO_ROUTE} size={62} alignItems="center" rowGap={10} />
-    </Card>
+export const NoRouteSlide = ({ note }: SlideOf<'noRoute'>) => (
+  <Page title={{ en: 'Getting round', ko: '이동 안내' }}>
+    <Row flex={1} gap={24} alignItems="stretch">
+      <Card
+        width={note ? 510 : '100%'}
+        alignItems="center"
+        justifyContent="center"
+        gap={22}
+        background={COLOURS.mutedTint}
+      >
+        <Row padding={40} borderRadius={120} background={COLOURS.card}>
+          <Icon shape={RouteOff} size={130} colour={COLOURS.muted} />
+        </Row>
+        <Words text={{ en: 'No surveyed route', ko: '조사된 경로 없음' }} size={50} alignItems="center" />
+      </Card>
+      {note && <NoteCard note={note} />}
+    </Row>
   </Page>
 );

@@ -2,14 +2,14 @@ import { join } from 'node:path';
 import type { Language } from '../../../src/lib/vocabulary';
 import type { LoadedSite } from '../../content/load';
 import { captionsName, findVideo } from '../../docent/record';
-import { storyboard } from '../../docent/storyboard';
+import { buildStoryboard } from '../../docent/storyboard';
 import { fingerprint } from '../../media/fingerprint';
 import { panoramaFingerprint } from '../../panorama';
 import type { MediaPart, MediaTools } from './part';
 
 const VIDEOS = {
   view360: { title: '360° video', factsOf: ({ dir }: LoadedSite) => panoramaFingerprint(dir) },
-  docent: { title: 'docent video', factsOf: async (site: LoadedSite) => fingerprint(storyboard(site)) },
+  docent: { title: 'docent video', factsOf: async (site: LoadedSite) => fingerprint(buildStoryboard(site)) },
 };
 
 /** A video that is missing or no longer true never holds up a release: a corrected fact matters more. */
