@@ -1,4 +1,5 @@
 import type { Accessibility, Catalogue, Facility, Site } from './catalogue';
+import { deduplicateFacilities } from './facility-duplicates';
 import type { Feature } from './vocabulary';
 
 export type SiteFeatures = Partial<Record<Feature, Accessibility>>;
@@ -21,8 +22,12 @@ export function createGuide(catalogue: Catalogue) {
   for (const facility of catalogue.facilities) {
     if (facility.siteId) facilities.set(facility.siteId, [...(facilities.get(facility.siteId) ?? []), facility]);
   }
+  const { uniqueFacilities, duplicatesById } = deduplicateFacilities(catalogue.facilities);
   return {
     ...catalogue,
+    /** One record per facility. `facilitiesOf` still returns every record of a site. */
+    facilities: uniqueFacilities,
+    getDuplicates: (facility: Facility) => duplicatesById.get(facility.id) ?? NO_FACILITIES,
     site: (id: string) => sites.get(id),
     source: (id: string) => sources.get(id),
     routeOf: (site: Site) => (site.routeId === null ? undefined : routes.get(site.routeId)),

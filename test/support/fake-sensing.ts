@@ -1,9 +1,9 @@
 import { createElement } from 'react';
 
-/** A service whose `permission` a test can set. A prompt turns it into `answer`. */
-function permissioned<T extends object>(permission: string, rest: T) {
+/** Adds a mutable `permission` to `members`. A request sets it to `answer`. */
+function addPermission<T extends object>(permission: string, members: T) {
   const service = {
-    ...rest,
+    ...members,
     permission,
     answer: 'granted',
     checkPermission: async (): Promise<string> => service.permission,
@@ -13,15 +13,15 @@ function permissioned<T extends object>(permission: string, rest: T) {
 }
 
 export const fakeCamera = (permission = 'undetermined') =>
-  permissioned(permission, {
+  addPermission(permission, {
     isPresent: jest.fn(async () => true),
     Picture: jest.fn((props) => createElement('CameraPicture', { testID: 'camera', ...props })),
   });
 
-/** `turnTo` sends a pose to whoever is watching. */
+/** `turnTo` sends a pose to every watcher. */
 export function fakeOrientation() {
   const watchers = new Set<(pose) => void>();
-  return permissioned('granted', {
+  return addPermission('granted', {
     watchers,
     turnTo: (bearing, pitch = 0, compass = 'good') => watchers.forEach((onPose) => onPose({ bearing, pitch, compass })),
     watch(onPose, _onMissing?) {
@@ -31,13 +31,10 @@ export function fakeOrientation() {
   });
 }
 
-/** A test speaks through the dictation that `listen` was last called with. */
-export const fakeSpeech = (permission = 'undetermined') =>
-  permissioned(permission, {
-    listen: jest.fn((dictation) => ({
-      finish: jest.fn(() => dictation.onEnd()),
-      cancel: jest.fn(() => dictation.onEnd()),
-    })),
+/** Recognises nothing: a session ends when it is stopped or aborted. */
+const fakeSpeech = () =>
+  addPermission('undetermined', {
+    startRecognition: jest.fn(({ onEnd }) => ({ stop: () => onEnd(), abort: () => onEnd() })),
   });
 
 export const fakeSensing = () => ({ camera: fakeCamera(), orientation: fakeOrientation(), speech: fakeSpeech() });

@@ -21,9 +21,9 @@ const LOOKS = {
   blocked: VALUE_LOOKS.no,
 };
 
-type Props = { kind: keyof typeof ICONS; permission: Permission | null; request(): Promise<Permission> };
+type Props = { kind: keyof typeof ICONS; permission: Permission | null; requestPermission(): Promise<Permission> };
 
-function PermissionRow({ kind, permission, request }: Props) {
+function PermissionRow({ kind, permission, requestPermission }: Props) {
   const { t } = useText();
   const { links, announce } = useServices();
   const notify = useNotice((state) => state.show);
@@ -32,7 +32,7 @@ function PermissionRow({ kind, permission, request }: Props) {
   const action = t(mayAsk ? 'permissions.allow' : 'permissions.openSettings');
 
   async function change() {
-    if (mayAsk) announce(`${name}: ${t(`permissions.state.${await request()}`)}`);
+    if (mayAsk) announce(`${name}: ${t(`permissions.state.${await requestPermission()}`)}`);
     else await links.openSettings?.().catch(() => notify({ message: 'errors.noApp' }));
   }
 
@@ -61,7 +61,7 @@ export function PermissionsSection() {
   return (
     <Section title={t('permissions.title')}>
       <RowCard>
-        <PermissionRow kind="position" permission={location} request={askForLocation} />
+        <PermissionRow kind="position" permission={location} requestPermission={askForLocation} />
         <PermissionRow kind="camera" {...camera} />
         <PermissionRow kind="speech" {...speech} />
       </RowCard>

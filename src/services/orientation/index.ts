@@ -1,67 +1,77 @@
-import { watchHeadingAsync } from 'expo-location';
+import { getForegroundPermissionsAsync, watchHeadingAsync } from 'expo-location';
 import { Accelerometer, DeviceMotion, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 import { add, createPoseTracker, lengthOf, scale, type Pose, type Vector } from '@/lib/pose';
 import type { OrientationService } from './types';
 
-const INTERVAL_MS = 16;
-/** The system grades its compass from 0 to 3. */
-const LEAST_GOOD_GRADE = 2;
-/** In microteslas. A field outside the Earth's range comes from a magnet, a motor or a lost calibration. */
-const EARTH_FIELD = { least: 22, most: 68 };
+const UPDATE_INTERVAL_MS = 16;
+/** expo-location reports compass calibration from 0 (none) to 3 (high). */
+const MIN_CALIBRATION_LEVEL = 2;
+/** A field outside the Earth's range indicates magnetic interference or a lost calibration. */
+const EARTH_FIELD_MICROTESLA = { min: 22, max: 68 };
 
-function watchUp(hasGyroscope: boolean, onUp: (up: Vector) => void) {
-  if (!hasGyroscope) {
-    Accelerometer.setUpdateInterval(INTERVAL_MS);
-    // At rest, iOS reports the pull of gravity and Android the push against it.
-    return Accelerometer.addListener((reading) => onUp(scale(reading, Platform.OS === 'ios' ? -1 : 1)));
+function watchUpVector(hasDeviceMotion: boolean, onChange: (up: Vector) => void) {
+  if (!hasDeviceMotion) {
+    Accelerometer.setUpdateInterval(UPDATE_INTERVAL_MS);
+    // At rest, the reading points down on iOS and up on Android.
+    return Accelerometer.addListener((reading) => onChange(scale(reading, Platform.OS === 'ios' ? -1 : 1)));
   }
-  DeviceMotion.setUpdateInterval(INTERVAL_MS);
+  DeviceMotion.setUpdateInterval(UPDATE_INTERVAL_MS);
   return DeviceMotion.addListener(({ acceleration, accelerationIncludingGravity }) => {
-    // Android leaves each out until its sensor has spoken. Their difference is free of the hand's shaking.
-    if (acceleration && accelerationIncludingGravity) onUp(add(acceleration, scale(accelerationIncludingGravity, -1)));
+    // Android omits each field until its sensor's first event.
+    if (!acceleration || !accelerationIncludingGravity) return;
+    // The difference excludes hand movement, and points up on both platforms.
+    onChange(add(acceleration, scale(accelerationIncludingGravity, -1)));
   });
 }
 
-function watchPose(hasGyroscope: boolean, onPose: (pose: Pose) => void) {
-  const track = createPoseTracker();
-  let up: Vector | undefined;
-  let grade = LEAST_GOOD_GRADE;
+/** Only the accuracy of the system heading is used: on Android its value assumes that the phone lies flat. */
+async function watchCalibrationLevel(onChange: (level: number) => void) {
+  // Without location permission, Android accepts the watch, but removing it raises an unhandled rejection.
+  const { granted } = await getForegroundPermissionsAsync();
+  return granted ? watchHeadingAsync(({ accuracy }) => onChange(accuracy)) : undefined;
+}
 
-  // The system's own heading is for a phone lying flat, so only its grade is used. It needs location permission.
-  const grading = watchHeadingAsync(({ accuracy }) => (grade = accuracy)).catch(() => undefined);
-  const gravity = watchUp(hasGyroscope, (reading) => (up = reading));
-  Magnetometer.setUpdateInterval(INTERVAL_MS);
-  const magnetism = Magnetometer.addListener((field) => {
+function watchPose(hasDeviceMotion: boolean, onPose: (pose: Pose) => void) {
+  const trackPose = createPoseTracker();
+  let up: Vector | undefined;
+  let calibrationLevel = MIN_CALIBRATION_LEVEL;
+
+  const pendingCalibration = watchCalibrationLevel((level) => (calibrationLevel = level)).catch(() => undefined);
+  const upSubscription = watchUpVector(hasDeviceMotion, (vector) => (up = vector));
+  Magnetometer.setUpdateInterval(UPDATE_INTERVAL_MS);
+  const fieldSubscription = Magnetometer.addListener((field) => {
+    if (!up) return;
     const strength = lengthOf(field);
-    const good = grade >= LEAST_GOOD_GRADE && strength >= EARTH_FIELD.least && strength <= EARTH_FIELD.most;
-    if (up) onPose({ ...track({ up, field }, Date.now()), compass: good ? 'good' : 'poor' });
+    const isEarthField = strength >= EARTH_FIELD_MICROTESLA.min && strength <= EARTH_FIELD_MICROTESLA.max;
+    const compass = isEarthField && calibrationLevel >= MIN_CALIBRATION_LEVEL ? 'good' : 'poor';
+    onPose({ ...trackPose({ up, field }, Date.now()), compass });
   });
 
   return () => {
-    gravity.remove();
-    magnetism.remove();
-    void grading.then((subscription) => subscription?.remove());
+    upSubscription.remove();
+    fieldSubscription.remove();
+    void pendingCalibration.then((subscription) => subscription?.remove());
   };
 }
 
 export const createOrientationService = (): OrientationService => ({
-  // The permission that expo-sensors offers is for counting steps; these sensors need none.
+  // The permission that expo-sensors offers is for the pedometer; these sensors need none.
   checkPermission: async () => 'granted',
   requestPermission: async () => 'granted',
   watch(onPose, onMissing) {
-    let wanted = true;
-    let stop: (() => void) | undefined;
+    let cancelled = false;
+    let stopWatching: (() => void) | undefined;
     void Promise.all([Magnetometer.isAvailableAsync(), DeviceMotion.isAvailableAsync()]).then(
-      ([hasCompass, hasGyroscope]) => {
-        if (!wanted) return;
-        if (hasCompass) stop = watchPose(hasGyroscope, onPose);
+      ([hasMagnetometer, hasDeviceMotion]) => {
+        if (cancelled) return;
+        if (hasMagnetometer) stopWatching = watchPose(hasDeviceMotion, onPose);
         else onMissing?.();
       },
     );
     return () => {
-      wanted = false;
-      stop?.();
+      cancelled = true;
+      stopWatching?.();
     };
   },
 });

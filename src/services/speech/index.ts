@@ -2,53 +2,65 @@ import {
   ExpoSpeechRecognitionModule as recogniser,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 import type { Language } from '@/lib/vocabulary';
 import type { Permissioned } from '../permission';
 import { createSpeechPermission } from './permission';
 
-export type SpeechProblem = 'silence' | 'network' | 'noRecogniser' | 'refused' | 'failed';
+export type SpeechError = 'noSpeech' | 'network' | 'unavailable' | 'notAllowed' | 'unknown';
 
-export type Dictation = {
+export type RecognitionOptions = {
   language: Language;
-  /** Names that are likely to be said. */
+  /** Phrases that the recogniser should favour. */
   hints: string[];
-  /** Everything heard so far. */
-  onWords(words: string): void;
-  /** Called once, when the microphone has been let go. */
-  onEnd(problem?: SpeechProblem): void;
+  /** Receives the whole transcript so far. */
+  onTranscript(transcript: string): void;
+  /** Called once, after the microphone is released. */
+  onEnd(error?: SpeechError): void;
 };
 
 export type SpeechService = Permissioned & {
-  /** `finish` still delivers the last words; `cancel` does not. */
-  listen(dictation: Dictation): { finish(): void; cancel(): void };
+  /** `stop` still delivers the final transcript; `abort` does not. */
+  startRecognition(options: RecognitionOptions): { stop(): void; abort(): void };
 };
 
 const LOCALES = { en: 'en-US', ko: 'ko-KR' };
-const PROBLEMS: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechProblem>> = {
-  'no-speech': 'silence',
-  'speech-timeout': 'silence',
+const ERRORS: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechError>> = {
+  'no-speech': 'noSpeech',
+  'speech-timeout': 'noSpeech',
   network: 'network',
-  'language-not-supported': 'noRecogniser',
-  'service-not-allowed': 'noRecogniser',
-  'not-allowed': 'refused',
+  'language-not-supported': 'unavailable',
+  'service-not-allowed': 'unavailable',
+  'not-allowed': 'notAllowed',
 };
+
+// On iOS, isRecognitionAvailable tests the system locale rather than the requested one, and start reports the error.
+const canStartRecognition = () => Platform.OS === 'ios' || recogniser.isRecognitionAvailable();
 
 export const createSpeechService = (): SpeechService => ({
   ...createSpeechPermission(),
-  listen({ language, hints, onWords, onEnd }) {
-    let problem: SpeechProblem | undefined;
+  startRecognition({ language, hints, onTranscript, onEnd }) {
+    let lastError: SpeechError | undefined;
     const subscriptions = [
-      recogniser.addListener('result', ({ results }) => results[0]?.transcript && onWords(results[0].transcript)),
-      recogniser.addListener('error', ({ error }) => (problem = PROBLEMS[error] ?? 'failed')),
-      recogniser.addListener('end', () => end(problem)),
+      recogniser.addListener('result', ({ results: [best] }) => {
+        if (best?.transcript) onTranscript(best.transcript);
+      }),
+      recogniser.addListener('error', ({ error }) => {
+        lastError = ERRORS[error] ?? 'unknown';
+        // iOS sends this code without an "end" event when it fails to create the recogniser.
+        if (error === 'not-allowed') endSession(lastError);
+      }),
+      recogniser.addListener('end', () => endSession(lastError)),
     ];
 
-    function end(cause?: SpeechProblem) {
-      for (const subscription of subscriptions) subscription.remove();
-      onEnd(cause);
+    function endSession(error?: SpeechError) {
+      // In a browser, a removed listener still receives the events of the running recognition.
+      if (subscriptions.length === 0) return;
+      for (const subscription of subscriptions.splice(0)) subscription.remove();
+      onEnd(error);
     }
 
-    if (recogniser.isRecognitionAvailable()) {
+    if (canStartRecognition()) {
       recogniser.start({
         lang: LOCALES[language],
         contextualStrings: hints,
@@ -56,8 +68,8 @@ export const createSpeechService = (): SpeechService => ({
         iosTaskHint: 'search',
       });
     } else {
-      queueMicrotask(() => end('noRecogniser'));
+      queueMicrotask(() => endSession('unavailable'));
     }
-    return { finish: () => recogniser.stop(), cancel: () => recogniser.abort() };
+    return { stop: () => recogniser.stop(), abort: () => recogniser.abort() };
   },
 });
