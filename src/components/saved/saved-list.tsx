@@ -5,6 +5,7 @@ import { Suspense } from 'react';
 import { useText } from '@/hooks/use-text';
 import { useDock } from '@/store/use-dock';
 import { useFavourites, type Favourite } from '@/store/use-favourites';
+import { ListActivity } from '../shell/list-activity';
 import { ScrollBody } from '../shell/screen';
 import { Button } from '../ui/button';
 import { Column } from '../ui/card';
@@ -13,9 +14,9 @@ import { SavedRow } from './saved-row';
 import { TripHeader } from './trip-header';
 
 /** Undo stays until it is answered, so the last row must be able to scroll clear of it. */
-const UNDO_ROOM = 80;
+const UNDO_TOAST_HEIGHT = 80;
 
-const keyOf = ({ siteId }: Favourite) => siteId;
+const getSiteId = ({ siteId }: Favourite) => siteId;
 const renderFavourite = ({ item }: { item: Favourite }) => (
   <Column paddingHorizontal={12} paddingTop={2} paddingBottom={8}>
     <SavedRow favourite={item} />
@@ -38,13 +39,17 @@ export function SavedList() {
   }
   return (
     <Suspense fallback={<Loading label={t('saved.loading')} />}>
-      <FlashList
-        data={favourites}
-        keyExtractor={keyOf}
-        renderItem={renderFavourite}
-        ListHeaderComponent={TripHeader}
-        contentContainerStyle={{ paddingBottom: dockHeight + UNDO_ROOM }}
-      />
+      <ListActivity>
+        <FlashList
+          data={favourites}
+          keyExtractor={getSiteId}
+          renderItem={renderFavourite}
+          ListHeaderComponent={TripHeader}
+          // Otherwise the list scrolls past the rows that Undo restores at its top.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: dockHeight + UNDO_TOAST_HEIGHT }}
+        />
+      </ListActivity>
     </Suspense>
   );
 }
