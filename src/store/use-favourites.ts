@@ -49,15 +49,19 @@ export const favouritesStore = defineStore<FavouritesState>((set, get, services)
     return oldestFirst(keys.map((key) => readJson(schema, storage.get(key)) ?? recover(key)));
   }
 
-  function add(favourite: Favourite) {
-    if (get().favourites.some(({ siteId }) => siteId === favourite.siteId)) return true;
+  const isSaved = (siteId: string) => get().favourites.some((favourite) => favourite.siteId === siteId);
+
+  function insertFavourite(favourite: Favourite) {
+    if (isSaved(favourite.siteId)) return true;
     if (!persist(services, keyOf(favourite.siteId), favourite)) return false;
-    set({ favourites: oldestFirst([...get().favourites, favourite]) });
+    const { favourites } = get();
+    const index = favourites.findLastIndex(({ savedAt }) => savedAt <= favourite.savedAt) + 1;
+    set({ favourites: [...favourites.slice(0, index), favourite, ...favourites.slice(index)] });
     return true;
   }
 
   function undo() {
-    removed = removed.filter((favourite) => !add(favourite));
+    removed = removed.filter((favourite) => !insertFavourite(favourite));
     if (removed.length === 0) notices.getState().show({ message: 'saved.restored' });
     else notices.getState().show({ message: 'errors.saveFailed', action: { label: 'common.retry', run: undo } });
   }
@@ -72,7 +76,7 @@ export const favouritesStore = defineStore<FavouritesState>((set, get, services)
       // Always after the last one, so that the order holds even if the clock was put back.
       const afterLast = (Date.parse(get().favourites.at(-1)?.savedAt ?? '') || 0) + 1;
       const savedAt = new Date(Math.max(Date.now(), afterLast)).toISOString();
-      return add({ siteId: site.id, savedAt, name: site.name, ko: { name: site.ko?.name } });
+      return insertFavourite({ siteId: site.id, savedAt, name: site.name, ko: { name: site.ko?.name } });
     },
     remove(siteId) {
       if (!persist(services, keyOf(siteId), undefined)) return false;
@@ -80,7 +84,8 @@ export const favouritesStore = defineStore<FavouritesState>((set, get, services)
       return true;
     },
     removeWithUndo(favourite, name) {
-      if (!get().remove(favourite.siteId)) return;
+      // A double tap can arrive before the row has been removed from the screen.
+      if (!isSaved(favourite.siteId) || !get().remove(favourite.siteId)) return;
       removed = offersUndo() ? [...removed, favourite] : [favourite];
       notices.getState().show({
         message: removed.length > 1 ? 'favourite.removedSeveral' : 'favourite.removed',

@@ -1,5 +1,7 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import type { Dayjs } from 'dayjs';
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCramped } from '@/hooks/use-cramped';
@@ -18,25 +20,29 @@ import { Sheet } from '../ui/sheet';
 import { Tap } from '../ui/tap';
 import { Heading, Text } from '../ui/text';
 import { Stepper } from './stepper';
-import { OUTLOOK_LOOKS } from './use-visit-badge';
 
 const COLUMN = `${100 / 7}%` as const;
+const SUMMARY_HEIGHT = 18;
 
 function DayCell({ date, sites, onPress }: { date: Dayjs; sites: readonly Site[]; onPress(): void }) {
   const { t } = useText();
-  const { palette } = useLook();
+  const { palette, textScale } = useLook();
   const { holidays } = useGuide();
   const { day, today } = useTripDay();
   const names = useDayNames();
   const past = date.isBefore(today);
-  const chosen = date.isSame(day);
-  const closed = past ? 0 : countOutlooks(sites, date, holidays).closed;
+  const selected = date.isSame(day);
+  const counts = countOutlooks(past ? [] : sites, date, holidays);
+  const allOpen = counts.open === sites.length;
+  const summary = counts.closed > 0 ? t('trip.tally.closed', { total: counts.closed }) : allOpen && t('trip.allOpen');
+  const statusTone = allOpen ? 'good' : 'bad';
+  const summaryTone = selected ? 'onAccent' : statusTone;
 
   return (
     <Tap
       role="radio"
-      label={closed > 0 ? `${names.date(date)}, ${t('trip.tally.closed', { total: closed })}` : names.date(date)}
-      aria-checked={chosen}
+      label={summary ? `${names.date(date)}, ${summary}` : names.date(date)}
+      aria-checked={selected}
       disabled={past}
       onPress={onPress}
       style={{
@@ -46,17 +52,19 @@ function DayCell({ date, sites, onPress }: { date: Dayjs; sites: readonly Site[]
         borderRadius: RADIUS.small,
         borderWidth: 1.5,
         borderColor: date.isSame(today) ? palette.accent : 'transparent',
-        backgroundColor: chosen ? palette.accent : undefined,
+        backgroundColor: selected ? palette.accent : undefined,
       }}
     >
-      <Text strong={!past} tone={chosen ? 'onAccent' : 'ink'} {...SHRINKS_TO_FIT}>
+      <Text strong={!past} tone={selected ? 'onAccent' : 'ink'} {...SHRINKS_TO_FIT}>
         {date.date()}
       </Text>
-      <XStack alignItems="center" opacity={closed > 0 ? 1 : 0}>
-        <Icon shape={OUTLOOK_LOOKS.closed.icon} size={11} tone={chosen ? 'onAccent' : 'bad'} />
-        <Text variant="caption" tone={chosen ? 'onAccent' : 'bad'} {...SHRINKS_TO_FIT}>
-          {closed}
-        </Text>
+      <XStack alignItems="center" gap={2} minHeight={SUMMARY_HEIGHT * textScale}>
+        {summary && <Icon shape={allOpen ? Check : Ban} size={allOpen ? 14 : 11} tone={summaryTone} />}
+        {counts.closed > 0 && (
+          <Text variant="caption" tone={summaryTone} {...SHRINKS_TO_FIT}>
+            {counts.closed}
+          </Text>
+        )}
       </XStack>
     </Tap>
   );

@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useCramped } from '@/hooks/use-cramped';
 import { useDayNames } from '@/hooks/use-day-names';
 import { useText } from '@/hooks/use-text';
 import { useTripDay } from '@/hooks/use-trip-day';
@@ -28,6 +29,7 @@ export function DayPicker({ sites }: { sites: readonly Site[] }) {
   const { holidays } = useGuide();
   const { day, today, choose } = useTripDay();
   const date = useDayNames().date(day);
+  const cramped = useCramped();
   const [picking, setPicking] = useState(false);
 
   const near = NEAR_DAYS[day.diff(today, 'day')];
@@ -54,7 +56,7 @@ export function DayPicker({ sites }: { sites: readonly Site[] }) {
             borderRadius: RADIUS.small,
           }}
         >
-          <Icon shape={CalendarDays} tone="accent" />
+          {!cramped && <Icon shape={CalendarDays} tone="accent" />}
           <Text strong tone="accent" textAlign="center">
             {title}
           </Text>

@@ -104,7 +104,15 @@ export function SavedRow({ favourite }: { favourite: Favourite }) {
   const removeWithUndo = useFavourites((state) => state.removeWithUndo);
   const name = local(site ?? favourite, 'name');
   const remove = () => removeWithUndo(favourite, name);
-  const action = <IconButton icon={Trash} tone="muted" label={t('favourite.remove', { name })} onPress={remove} />;
+  const action = (
+    <IconButton
+      icon={Trash}
+      tone="muted"
+      label={t('favourite.remove', { name })}
+      accessibilityHint={t('saved.removeHint')}
+      onPress={remove}
+    />
+  );
 
   return (
     <SwipeAway behind={<RemoveBackdrop />} onSwiped={remove}>
