@@ -3,27 +3,31 @@ import { readDirectoryAsync } from 'expo-file-system/legacy';
 import type { MediaFiles } from '../types';
 
 export function createMediaFiles(): MediaFiles {
-  // Only names are ever remembered, because iOS moves the app's folder between launches.
-  const folder = new Directory(Paths.cache, 'media');
+  // Only file names are stored, because iOS moves the app's container between launches.
+  const directory = new Directory(Paths.cache, 'media');
+  // A new object each time, because `move` changes the URI of the object that it is called on.
+  const getTempFile = () => new File(directory, 'download.tmp');
   return {
-    // `folder.list()` would hold up the first screen while it made a native object for every file.
-    names: async () => (folder.exists ? readDirectoryAsync(folder.uri) : []),
+    // `directory.list()` is synchronous and creates a native object for every file, which would delay launch.
+    names: async () => (directory.exists ? readDirectoryAsync(directory.uri) : []),
     async open(name) {
-      const file = new File(folder, name);
+      const file = new File(directory, name);
       return file.exists ? { uri: file.uri, bytes: file.size, text: () => file.text() } : undefined;
     },
     async write(name, body) {
-      folder.create({ idempotent: true, intermediates: true });
-      const unfinished = () => new File(folder, 'unfinished');
+      directory.create({ idempotent: true, intermediates: true });
       try {
-        unfinished().write(body);
-        await unfinished().move(new File(folder, name), { overwrite: true });
+        getTempFile().write(body);
+        // On a full disk, Android can write part of `body` without throwing.
+        const { size } = getTempFile();
+        if (size !== body.length) throw new Error(`Wrote ${size} of ${body.length} bytes of ${name}`);
+        await getTempFile().move(new File(directory, name), { overwrite: true });
       } finally {
-        if (unfinished().exists) unfinished().delete();
+        if (getTempFile().exists) getTempFile().delete();
       }
     },
     async remove(name) {
-      const file = new File(folder, name);
+      const file = new File(directory, name);
       if (file.exists) file.delete();
     },
   };
