@@ -10,7 +10,7 @@ export const PLACES = {
   'Seoul (mainland)': { lat: 37.5665, lng: 126.978 },
 };
 
-export type Whereabouts = LatLng | 'denied' | 'device';
+export type Whereabouts = (LatLng & { accuracyM?: number }) | 'denied' | 'device';
 
 export const simulation = createStore<{ at: Whereabouts }>(() => ({ at: PLACES.Seopjikoji }));
 
@@ -26,7 +26,7 @@ export function simulatePosition(device: PositionService): PositionService {
       if (simulation.getState().at === 'device') return device.watch(onFix, onError);
       function report() {
         const { at } = simulation.getState();
-        if (typeof at === 'object') onFix({ lat: at.lat, lng: at.lng, accuracyM: 5, at: Date.now() });
+        if (typeof at === 'object') onFix({ lat: at.lat, lng: at.lng, accuracyM: at.accuracyM ?? 5, at: Date.now() });
       }
       report();
       const timer = setInterval(report, 500);

@@ -1,3 +1,5 @@
-export type GuidingServices = object;
+import { createHandsFree, type HandsFree } from './hands-free';
 
-export const createGuidingServices = (): GuidingServices => ({});
+export type GuidingServices = { handsFree: HandsFree };
+
+export const createGuidingServices = (): GuidingServices => ({ handsFree: createHandsFree() });

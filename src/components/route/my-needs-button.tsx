@@ -5,8 +5,7 @@ import { Button } from '../ui/button';
 import { MOBILITY_ICONS } from './looks';
 import { NeedsSheet } from './needs-sheet';
 
-/** Shows what was chosen, or else its `prompt`. */
-export function MyNeedsButton({ prompt }: { prompt?: string }) {
+export function MyNeedsButton() {
   const { t } = useText();
   const mobility = useNeeds()?.mobility;
   const [open, setOpen] = useState(false);
@@ -16,7 +15,7 @@ export function MyNeedsButton({ prompt }: { prompt?: string }) {
       <Button
         kind="floating"
         icon={MOBILITY_ICONS[mobility ?? 'manual']}
-        label={chosen ? t('needs.chosen', { needs: chosen }) : (prompt ?? t('needs.title'))}
+        label={chosen ? t('needs.chosen', { needs: chosen }) : t('needs.title')}
         text={chosen}
         onPress={() => setOpen(true)}
       />

@@ -4,7 +4,7 @@ import type { Site } from '@/lib/catalogue';
 import { courseOf } from '@/lib/route/course';
 import { formatSlope } from '@/lib/route/slope';
 import { summarise } from '@/lib/route/summary';
-import { judge } from '@/lib/route/verdict';
+import { getVerdict } from '@/lib/route/verdict';
 import { useGuide } from '@/store/use-catalogue';
 import { useNeeds } from '@/store/use-needs';
 import type { Badge } from '../ui/badge';
@@ -19,8 +19,8 @@ export function useShortVerdict(site: Site): ComponentProps<typeof Badge> | unde
   if (!route) return needs && { ...VALUE_LOOKS.unknown, label: t('verdict.short.noRoute') };
 
   const course = courseOf(route);
-  const { outcome, over } = judge(course, needs);
+  const { outcome, overLimit } = getVerdict(course, needs);
   if (!needs && outcome !== 'steep' && outcome !== 'steps') return undefined;
   const slope = formatSlope(summarise(course).steepestPct ?? 0);
-  return { ...outcomeLook(outcome, needs), label: t(`verdict.short.${outcome}`, { count: over.length, slope }) };
+  return { ...outcomeLook(outcome, needs), label: t(`verdict.short.${outcome}`, { count: overLimit.length, slope }) };
 }

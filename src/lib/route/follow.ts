@@ -3,86 +3,109 @@ import { oncePer } from '../memo';
 import type { Fix } from '../position';
 import { lengthOf, runsOf, type Course, type Piece } from './course';
 import { agreement, nearestOn, offsetFrom } from './plane';
-import type { Place } from './verdict';
+import type { Hazard } from './verdict';
 
-/** Positions come some seconds apart, so this makes a warning fall at about 30 m. */
-const WARN_WITHIN_M = 35;
-const POOREST_ACCURACY_M = 30;
+/** Fixes arrive about 5 s apart, so this threshold puts the warning about 30 m ahead. */
+const WARNING_DISTANCE_M = 35;
+const PASSED_DISTANCE_M = 6;
+const MAX_ACCURACY_M = 30;
 const PATH_MARGIN_M = 20;
-const WIDEST_BEND_M = 120;
-const ARRIVAL_M = 12;
-const TURNED_BACK_M = 40;
-const HEADING_M = 12;
-const TRAIL = { stepM: 3, length: 15 };
-/** What a match loses, as if it were that many metres further off, for leaping along the route or facing against it. */
-const PENALTY = { perMetre: 0.2, leap: 15, against: 22 };
+/** Tightens the two thresholds above during recovery, so that a borderline signal does not toggle the status. */
+const HYSTERESIS_M = 5;
+const MAX_BEND_TOLERANCE_M = 120;
+const ARRIVAL_DISTANCE_M = 12;
+const DEPARTURE_DISTANCE_M = 40;
+const TURNED_BACK_DISTANCE_M = 40;
+const MIN_HEADING_BASELINE_M = 12;
+const HISTORY = { minSpacingM: 3, maxLength: 15 };
+/** Added to a candidate's distance from the fix, in metres. */
+const PENALTY = { perMetreJumped: 0.2, maxJump: 15, oppositeHeading: 22 };
 
-export type Standing = 'onPath' | 'offPath' | 'poorFix' | 'turnedBack' | 'arrived';
+export type TrackingStatus = 'onPath' | 'offPath' | 'poorFix' | 'turnedBack' | 'arrived';
 
 export type Progress = {
-  standing?: Standing;
+  status: TrackingStatus;
+  /** Distance along the route. */
   atM: number;
+  /** Distance from the route. */
   offM: number;
-  /** Where the traveller last faced forwards. */
-  forwardM: number;
-  /** Has been well away from both ends, so that the start of a loop is not taken for its end. */
-  underWay: boolean;
-  /** Recent positions, latest first. */
-  trail: LatLng[];
-  warned: string[];
+  /** `atM` when the traveller last moved forwards. */
+  lastForwardM: number;
+  /** Has been clear of both ends, so that the start of a loop is not matched as its end. */
+  hasDeparted: boolean;
+  /** Recent positions, newest first. */
+  history: LatLng[];
+  warnedIds: string[];
 };
 
-export const NOT_STARTED: Progress = { atM: 0, offM: 0, forwardM: 0, underWay: false, trail: [], warned: [] };
+export const INITIAL_PROGRESS: Progress = {
+  status: 'onPath',
+  atM: 0,
+  offM: 0,
+  lastForwardM: 0,
+  hasDeparted: false,
+  history: [],
+  warnedIds: [],
+};
 
-const alongOf = ({ from, to }: Piece) => offsetFrom(from, to);
+const getVector = ({ from, to }: Piece) => offsetFrom(from, to);
 
-/** A long straight line only joins two waypoints. The real path bends away from it, the further the longer it is. */
-const withLeeway = oncePer(({ pieces }: Course) =>
-  runsOf(pieces, (a, b) => agreement(alongOf(a), alongOf(b)) > 0.999).flatMap((hop) =>
-    hop.members.map((piece) => ({ piece, leewayM: Math.min(lengthOf(hop) / 4, WIDEST_BEND_M) })),
+/** A straight leg only joins two waypoints. The longer it is, the further the real path can bend away from it. */
+const getBendTolerances = oncePer(({ pieces }: Course) =>
+  runsOf(pieces, (a, b) => agreement(getVector(a), getVector(b)) > 0.999).flatMap((leg) =>
+    leg.members.map((piece) => ({ piece, toleranceM: Math.min(lengthOf(leg) / 4, MAX_BEND_TOLERANCE_M) })),
   ),
 );
 
-/** Where a route passes one place twice, the way that the traveller is moving tells the two passes apart. */
-function match(course: Course, last: Progress, fix: LatLng, accuracyM: number) {
-  const cameFrom = last.trail.find((place) => distanceM(place, fix) >= Math.max(HEADING_M, accuracyM * 1.5));
-  const heading = offsetFrom(cameFrom ?? fix, fix);
-  const candidates = withLeeway(course).map(({ piece, leewayM }) => {
-    const { atM, offM } = nearestOn(piece, fix);
-    const against = Math.max(0, -agreement(heading, alongOf(piece)));
-    const leap = Math.min(Math.abs(atM - last.atM) * PENALTY.perMetre, PENALTY.leap);
-    const near = offM <= PATH_MARGIN_M + accuracyM + leewayM;
-    return { atM, offM, near, backwards: against > 0.5, cost: near ? offM + leap + against * PENALTY.against : offM };
+/** Map matching. Where the route covers the same ground twice, the traveller's heading selects the pass. */
+function matchToCourse(course: Course, previous: Progress, position: LatLng, accuracyM: number) {
+  const baselineM = Math.max(MIN_HEADING_BASELINE_M, accuracyM * 1.5);
+  const origin = previous.history.find((earlier) => distanceM(earlier, position) >= baselineM);
+  const heading = offsetFrom(origin ?? position, position);
+  const marginM = PATH_MARGIN_M + accuracyM - (previous.status === 'offPath' ? HYSTERESIS_M : 0);
+
+  const candidates = getBendTolerances(course).map(({ piece, toleranceM }) => {
+    const { atM, offM } = nearestOn(piece, position);
+    const opposition = Math.max(0, -agreement(heading, getVector(piece)));
+    const jumpPenalty = Math.min(Math.abs(atM - previous.atM) * PENALTY.perMetreJumped, PENALTY.maxJump);
+    const isOnPath = offM <= marginM + toleranceM;
+    const cost = isOnPath ? offM + jumpPenalty + opposition * PENALTY.oppositeHeading : offM;
+    return { atM, offM, isOnPath, isBackwards: opposition > 0.5, cost };
   });
-  return candidates.reduce((best, next) =>
-    (next.near === best.near ? next.cost < best.cost : next.near) ? next : best,
-  );
+  const onPath = candidates.filter(({ isOnPath }) => isOnPath);
+  return (onPath.length > 0 ? onPath : candidates).reduce((best, next) => (next.cost < best.cost ? next : best));
 }
 
-function locate(course: Course, last: Progress, fix: Fix): Progress {
+function applyFix(course: Course, previous: Progress, fix: Fix): Progress {
   const accuracyM = fix.accuracyM ?? 0;
-  if (accuracyM > POOREST_ACCURACY_M) return { ...last, standing: 'poorFix' };
+  const maxAccuracyM = MAX_ACCURACY_M - (previous.status === 'poorFix' ? HYSTERESIS_M : 0);
+  if (accuracyM > maxAccuracyM) return { ...previous, status: 'poorFix' };
 
-  const { atM, offM, near, backwards } = match(course, last, fix, accuracyM);
-  const moved = !last.trail[0] || distanceM(last.trail[0], fix) >= TRAIL.stepM;
-  const trail = moved ? [fix, ...last.trail].slice(0, TRAIL.length) : last.trail;
-  if (!near) return { ...last, standing: 'offPath', offM, trail };
+  const { atM, offM, isOnPath, isBackwards } = matchToCourse(course, previous, fix, accuracyM);
+  const [newest] = previous.history;
+  const hasMoved = !newest || distanceM(newest, fix) >= HISTORY.minSpacingM;
+  const history = hasMoved ? [fix, ...previous.history].slice(0, HISTORY.maxLength) : previous.history;
+  if (!isOnPath) return { ...previous, status: 'offPath', offM, history };
 
-  const { totalM } = course;
-  const forwardM = backwards ? last.forwardM : atM;
-  const underWay = last.underWay || Math.min(atM, totalM - atM) > Math.min(totalM / 5, TURNED_BACK_M);
-  const onTheWay = forwardM - atM > TURNED_BACK_M ? 'turnedBack' : 'onPath';
-  const standing = underWay && totalM - atM <= ARRIVAL_M ? 'arrived' : onTheWay;
-  return { ...last, standing, atM, offM, forwardM, underWay, trail };
+  const remainingM = course.totalM - atM;
+  const lastForwardM = isBackwards ? previous.lastForwardM : atM;
+  const departureM = Math.min(course.totalM / 5, DEPARTURE_DISTANCE_M);
+  const hasDeparted = previous.hasDeparted || Math.min(atM, remainingM) > departureM;
+  const progress = { ...previous, atM, offM, lastForwardM, hasDeparted, history };
+  if (hasDeparted && remainingM <= ARRIVAL_DISTANCE_M) return { ...progress, status: 'arrived' };
+  return { ...progress, status: lastForwardM - atM > TURNED_BACK_DISTANCE_M ? 'turnedBack' : 'onPath' };
 }
 
-/** The places that are not yet behind the traveller. */
-export const placesAhead = (places: Place[], atM: number) => places.filter(({ toM }) => toM + ARRIVAL_M / 2 >= atM);
+export const findHazardsAhead = (hazards: Hazard[], atM: number) =>
+  hazards.filter(({ toM }) => toM + PASSED_DISTANCE_M >= atM);
 
-/** Takes in one position. `due` holds the places to warn of now, and never the same one twice. */
-export function advance(course: Course, places: Place[], last: Progress, fix: Fix) {
-  const located = locate(course, last, fix);
-  const isDue = ({ id, fromM }: Place) => fromM - located.atM <= WARN_WITHIN_M && !last.warned.includes(id);
-  const due = located.standing === 'onPath' ? placesAhead(places, located.atM).filter(isDue) : [];
-  return { progress: { ...located, warned: [...last.warned, ...due.map(({ id }) => id)] }, due };
+/** Applies one fix. `warnings` holds the hazards that came into range with it; no hazard is returned twice. */
+export function updateProgress(course: Course, hazards: Hazard[], previous: Progress, fix: Fix) {
+  const progress = applyFix(course, previous, fix);
+  const isTracking = progress.status === 'onPath' || progress.status === 'arrived';
+  const isDue = ({ id, fromM }: Hazard) =>
+    fromM - progress.atM <= WARNING_DISTANCE_M && !previous.warnedIds.includes(id);
+  const warnings = isTracking ? findHazardsAhead(hazards, progress.atM).filter(isDue) : [];
+  const warnedIds = [...previous.warnedIds, ...warnings.map(({ id }) => id)];
+  return { progress: { ...progress, warnedIds }, warnings };
 }

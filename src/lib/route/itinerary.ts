@@ -1,5 +1,5 @@
 import type { Facility } from '../catalogue';
-import { boundsAround, distanceM } from '../geo';
+import { boundsAround, distanceM, type LatLng } from '../geo';
 import { inWalkingOrder, type Course, type Obstacle, type Span, type Stretch } from './course';
 import { nearestOn } from './plane';
 
@@ -10,6 +10,8 @@ const SAME_FACILITY_M = 50;
 /** A facility beside the path, `offM` away from it. */
 export type Stop = Span & { type: 'stop'; id: string; facility: Facility; offM: number };
 export type Entry = Stretch | Obstacle | Stop;
+
+export const getEntryPosition = (entry: Obstacle | Stop): LatLng => (entry.type === 'stop' ? entry.facility : entry);
 
 function findStops({ path, pieces }: Course, facilities: readonly Facility[], reachM: number): Stop[] {
   const { west, south, east, north } = boundsAround(path, reachM);

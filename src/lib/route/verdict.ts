@@ -4,75 +4,94 @@ import { limitFor, type Needs } from './needs';
 import { exceeds } from './slope';
 import { hindersWheels } from './wheels';
 
-export type Place = Stretch | Obstacle | RoughGround;
-/** `over` the traveller's limits; `steep` but not over them; or a reason for `care` that has no limit to compare with. */
-type Weight = 'over' | 'steep' | 'care';
+export type Hazard = Stretch | Obstacle | RoughGround;
 
-/** Worst first. `clear` needs the whole path to be known; otherwise the best is `noneReported`. */
-export type Outcome = 'steps' | 'narrow' | 'over' | 'overBack' | 'steep' | 'care' | 'noneReported' | 'clear';
+/** `over`: exceeds the traveller's limits. `steep`: red, but within them. `care`: has no value or limit to compare. */
+type Severity = 'over' | 'steep' | 'care';
 
-export type Verdict = Record<Weight, Place[]> & {
+/** Most severe first. `clear` requires data for the whole route; without it the best outcome is `noneReported`. */
+export type Outcome = 'steps' | 'narrow' | 'over' | 'overReversed' | 'steep' | 'care' | 'noneReported' | 'clear';
+
+export type Verdict = {
   outcome: Outcome;
-  /** All of the above, in walking order. */
-  places: Place[];
-  /** Slopes that are within the limits this way, but over them on the way back. */
-  moreOverOnReturn: number;
+  /** Every hazard that has a severity in this direction, in route order. */
+  hazards: Hazard[];
+  /** `hazards` and `overLimitReversed`, most severe first. */
+  rankedHazards: Hazard[];
+  overLimit: Hazard[];
+  /** Slopes within the limits in this direction and over them in the opposite one. Empty for a loop. */
+  overLimitReversed: Hazard[];
+  /** Every metre was measured or described as level. */
+  isFullySurveyed: boolean;
 };
 
-function weighStretch({ grade, pct, direction }: Stretch, needs?: Needs): Weight | undefined {
+function getStretchSeverity({ grade, pct, direction }: Stretch, needs?: Needs): Severity | undefined {
   if (needs && pct !== null && exceeds(pct, limitFor(needs, direction))) return 'over';
   if (grade === 'steep') return 'steep';
   return grade === 'sloped' ? 'care' : undefined;
 }
 
-function weighObstacle(obstacle: Obstacle, needs?: Needs): Weight | undefined {
+function getObstacleSeverity(obstacle: Obstacle, needs?: Needs): Severity | undefined {
   const { kind, avoidable, heightCm, widthCm } = obstacle;
   if (avoidable) return undefined;
   if (kind === 'steps') return needs?.wheels ? 'over' : 'care';
   if (kind !== 'lip' && kind !== 'narrow') return 'care';
   if (needs?.wheels === false || !hindersWheels(obstacle)) return undefined;
-  return needs && (kind === 'lip' ? heightCm : widthCm) ? 'over' : 'care';
+  const sizeCm = kind === 'lip' ? heightCm : widthCm;
+  return needs && sizeCm !== undefined ? 'over' : 'care';
 }
 
-export function weigh(place: Place, needs?: Needs): Weight | undefined {
-  if (place.type === 'stretch') return weighStretch(place, needs);
-  if (place.type === 'obstacle') return weighObstacle(place, needs);
-  const loose = place.surface === 'sand' || place.surface === 'gravel';
-  return loose && needs?.wheels ? 'over' : 'care';
+export function getSeverity(hazard: Hazard, needs?: Needs): Severity | undefined {
+  if (hazard.type === 'stretch') return getStretchSeverity(hazard, needs);
+  if (hazard.type === 'obstacle') return getObstacleSeverity(hazard, needs);
+  const isLoose = hazard.surface === 'sand' || hazard.surface === 'gravel';
+  return isLoose && needs?.wheels ? 'over' : 'care';
 }
 
-const isKnownThroughout = ({ stretches }: Course) =>
-  stretches.every(({ grade, noLength }) => grade !== 'unreported' && !noLength);
-
-function countOverOnReturn({ loop, stretches }: Course, needs?: Needs): number {
-  if (!needs || loop) return 0;
-  const overEitherWay = stretches.filter(({ pct }) => exceeds(pct ?? 0, limitFor(needs, undefined)));
-  return overEitherWay.filter((stretch) => weigh(stretch, needs) !== 'over').length;
+function findOverLimitReversed({ loop, stretches }: Course, needs?: Needs): Stretch[] {
+  if (!needs || loop) return [];
+  const lowerLimitPct = limitFor(needs, undefined);
+  return stretches.filter(
+    (stretch) => exceeds(stretch.pct ?? 0, lowerLimitPct) && getSeverity(stretch, needs) !== 'over',
+  );
 }
 
-function judgeAfresh(course: Course, needs?: Needs): Verdict {
-  const all = [...course.obstacles, ...course.stretches, ...course.roughGround];
-  const places = inWalkingOrder(all.filter((place) => weigh(place, needs)));
-  const weighing = (weight: Weight) => places.filter((place) => weigh(place, needs) === weight);
-  const [over, steep, care] = [weighing('over'), weighing('steep'), weighing('care')];
-  const moreOverOnReturn = countOverOnReturn(course, needs);
-  const has = (among: Place[], kind: Obstacle['kind']) =>
-    among.some((place) => place.type === 'obstacle' && place.kind === kind);
-  const outcomes: [Outcome, unknown][] = [
-    ['steps', has(needs ? over : care, 'steps')],
-    ['narrow', has(over, 'narrow')],
-    ['over', over.length],
-    ['overBack', moreOverOnReturn],
-    ['steep', steep.length],
-    ['care', care.length],
-    ['clear', isKnownThroughout(course)],
+const isSurveyed = ({ grade, noLength }: Stretch) => grade !== 'unreported' && grade !== 'sloped' && !noLength;
+
+const filterObstacles = (hazards: Hazard[], kind: Obstacle['kind']) =>
+  hazards.filter((hazard) => hazard.type === 'obstacle' && hazard.kind === kind);
+
+function computeVerdict(course: Course, needs?: Needs): Verdict {
+  const candidates = [...course.obstacles, ...course.stretches, ...course.roughGround];
+  const hazards = inWalkingOrder(candidates.filter((hazard) => getSeverity(hazard, needs)));
+  const filterBySeverity = (severity: Severity) => hazards.filter((hazard) => getSeverity(hazard, needs) === severity);
+  const overLimit = filterBySeverity('over');
+  const overLimitReversed = findOverLimitReversed(course, needs);
+  const isFullySurveyed = course.stretches.every(isSurveyed);
+
+  const groups: { outcome: Outcome; members: Hazard[] }[] = [
+    // Without `needs` the traveller may be on wheels, so steps still rank first.
+    { outcome: 'steps', members: filterObstacles(needs ? overLimit : hazards, 'steps') },
+    { outcome: 'narrow', members: filterObstacles(overLimit, 'narrow') },
+    { outcome: 'over', members: overLimit },
+    { outcome: 'overReversed', members: overLimitReversed },
+    { outcome: 'steep', members: filterBySeverity('steep') },
+    { outcome: 'care', members: filterBySeverity('care') },
   ];
-  const outcome = outcomes.find(([, holds]) => holds)?.[0] ?? 'noneReported';
-  return { outcome, places, over, steep, care, moreOverOnReturn };
+  const worstGroup = groups.find(({ members }) => members.length > 0);
+  return {
+    outcome: worstGroup?.outcome ?? (isFullySurveyed ? 'clear' : 'noneReported'),
+    hazards,
+    rankedHazards: [...new Set(groups.flatMap(({ members }) => members))],
+    overLimit,
+    overLimitReversed,
+    isFullySurveyed,
+  };
 }
 
-const judgeForAnyone = oncePer((course: Course) => judgeAfresh(course));
-const judgeFor = oncePer((needs: Needs) => oncePer((course: Course) => judgeAfresh(course, needs)));
+const getGeneralVerdict = oncePer((course: Course) => computeVerdict(course));
+const getVerdictCache = oncePer((needs: Needs) => oncePer((course: Course) => computeVerdict(course, needs)));
 
-/** Remembered for each course and set of needs, since every row of a list asks. */
-export const judge = (course: Course, needs?: Needs) => (needs ? judgeFor(needs) : judgeForAnyone)(course);
+/** Memoised per `course` and `needs`, because every Explore row calls it. */
+export const getVerdict = (course: Course, needs?: Needs) =>
+  needs ? getVerdictCache(needs)(course) : getGeneralVerdict(course);
