@@ -10,6 +10,7 @@ const ES_MODULES = [
   '@shopify',
   '@rnmapbox',
   '@hyunbinseo',
+  'iconv-lite',
   'p-limit',
   'yocto-queue',
 ];

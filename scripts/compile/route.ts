@@ -2,12 +2,12 @@ import type { Route, RouteObstacle, Segment } from '../../src/lib/catalogue';
 import { distanceM, pointBetween, type LatLng } from '../../src/lib/geo';
 import { degreesToPercent } from '../../src/lib/route/slope';
 import type { Surface } from '../../src/lib/vocabulary';
-import type { RouteFile } from '../formats/route-file';
+import { getSlopePercent, type PointSlope, type RouteFile, type RoutePoint } from '../formats/route-file';
 
 /** How long a reading with no recorded length is drawn. */
 const SPOT_M = 10;
 
-type Point = RouteFile['points'][number] & LatLng & { atM: number; ground?: Surface; file?: string };
+type Point = RoutePoint & LatLng & { atM: number; ground?: Surface; file?: string };
 type Reading = Pick<Segment, 'slopePct' | 'reported' | 'direction' | 'noDirection' | 'noLength' | 'row' | 'file'>;
 type Stretch = { fromM: number; toM: number; reading: Reading };
 
@@ -23,13 +23,12 @@ function measurePoints(route: RouteFile): Point[] {
   });
 }
 
-function toReading(point: Point, slope: NonNullable<Point['slope']>): Reading {
+function toReading(point: Point, slope: PointSlope): Reading {
   const origin = { noLength: slope.lengthM || slope.untilRow ? undefined : true, row: slope.row ?? point.row };
-  if (slope.reported) {
+  const percent = getSlopePercent(slope);
+  if (percent === undefined) {
     return { slopePct: null, reported: slope.reported, direction: slope.direction, ...origin, file: point.file };
   }
-  const steepest = Math.max(...[slope.degrees ?? slope.percent ?? 0].flat());
-  const percent = slope.degrees === undefined ? steepest : degreesToPercent(steepest);
   const slopePct = slope.direction === 'down' ? -percent : percent;
   return { slopePct, noDirection: slope.direction ? undefined : true, ...origin, file: point.file };
 }

@@ -24,10 +24,11 @@ const ONE_LINE = { collectionStyle: 'flow', flowCollectionPadding: false, lineWi
 
 const isGroup = (value: unknown): value is Group => typeof value === 'object' && value !== null;
 
-function inline(value: unknown): string {
-  if (Array.isArray(value)) return `[${value.map(inline).join(', ')}]`;
+/** One line of flow-style YAML, in the layout of the content files. */
+export function formatInline(value: unknown): string {
+  if (Array.isArray(value)) return `[${value.map(formatInline).join(', ')}]`;
   if (isGroup(value)) {
-    const fields = Object.entries(value).map(([key, field]) => `${key}: ${inline(field)}`);
+    const fields = Object.entries(value).filter(([, field]) => field !== undefined).map(([key, field]) => `${key}: ${formatInline(field)}`);
     return fields.length > 0 ? `{ ${fields.join(', ')} }` : '{}';
   }
   if (typeof value === 'string' && /\p{Cc}/u.test(value)) return JSON.stringify(value);
@@ -38,7 +39,7 @@ function inline(value: unknown): string {
 
 /** A field, or a list item when `lead` is a hyphen. It takes one line if that is short and simple. */
 function entryLines(lead: string, value: unknown, indent: string): string {
-  const line = `${indent}${lead} ${inline(value)}\n`;
+  const line = `${indent}${lead} ${formatInline(value)}\n`;
   if (!isGroup(value) || lead === '-') return line;
   if (line.length <= WIDTH && !Object.values(value).flat().some(isGroup)) return line;
   const entries = Object.entries(value).map(([key, item]) => entryLines(leadOf(value, key), item, indent + INDENT));
@@ -100,7 +101,7 @@ function editBlock(text: string, node: YAMLMap | YAMLSeq, group: Group): Splice[
 function editValue(text: string, node: Node, value: unknown): Splice[] | undefined {
   if (isDeepStrictEqual(node.toJSON(), value)) return [];
   const [from, to] = rangeOf(node);
-  const whole = [{ from, to, text: inline(value) }];
+  const whole = [{ from, to, text: formatInline(value) }];
   if (!isCollection(node)) return text[to - 1] === '\n' || from === to ? undefined : whole;
 
   const keys = isGroup(value) && Array.isArray(value) !== isMap(node) ? Object.keys(value) : [];
@@ -110,7 +111,7 @@ function editValue(text: string, node: Node, value: unknown): Splice[] | undefin
   const entries = entriesOf(node);
   const edits = entries.map(({ key, node: child }) => (key in value ? editValue(text, child, value[key]) : undefined));
   if (keys.length === entries.length && edits.every((edit) => edit !== undefined)) return edits.flat();
-  return node.comment || inline(value).length <= WIDTH ? whole : undefined;
+  return node.comment || formatInline(value).length <= WIDTH ? whole : undefined;
 }
 
 /** Changes YAML text to hold `value`, keeping the comments and layout of everything that stays the same. */

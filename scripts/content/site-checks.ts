@@ -1,4 +1,5 @@
 import { checkCover } from './check-cover';
+import { checkRoute } from './check-route';
 import type { Findings } from './findings';
 import type { SiteFolder } from './load';
 
@@ -8,4 +9,4 @@ import type { SiteFolder } from './load';
  */
 export type SiteCheck = (folder: SiteFolder, findings: Findings) => void | Promise<void>;
 
-export const SITE_CHECKS: SiteCheck[] = [checkCover];
+export const SITE_CHECKS: SiteCheck[] = [checkCover, checkRoute];

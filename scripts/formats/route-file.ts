@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { degreesToPercent } from '../../src/lib/route/slope';
 import { ROUTE_OBSTACLES, SURFACES } from '../../src/lib/vocabulary';
 import { bilingual, id, position } from './common';
 
@@ -54,3 +55,25 @@ export const routeFile = z.strictObject({
 });
 
 export type RouteFile = z.infer<typeof routeFile>;
+export type RoutePoint = z.infer<typeof point>;
+export type PointSlope = z.infer<typeof slope>;
+export type SlopeFigure = Pick<PointSlope, 'degrees' | 'percent'>;
+export type PointObstacle = z.infer<typeof obstacle>;
+
+/** No path is steeper, so a larger angle is a typing error or describes a turn or a view. */
+export const MAX_SLOPE_DEGREES = 45;
+/** Starts each comment of a draft route that a curator must resolve before publishing. */
+export const DECISION_MARKER = '# DECIDE';
+
+const getRangeMax = (value: z.infer<typeof reading>) => Math.max(...[value].flat());
+
+/** The magnitude at the steeper end of the reading, or undefined when the slope has no figure. */
+export function getSlopePercent({ degrees, percent }: SlopeFigure): number | undefined {
+  if (degrees !== undefined) return degreesToPercent(getRangeMax(degrees));
+  return percent === undefined ? undefined : getRangeMax(percent);
+}
+
+/** Angles are compared before conversion, because the tangent wraps round beyond 90°. */
+export function exceedsMaxSlope({ degrees = 0, percent = 0 }: SlopeFigure): boolean {
+  return getRangeMax(degrees) > MAX_SLOPE_DEGREES || getRangeMax(percent) > degreesToPercent(MAX_SLOPE_DEGREES);
+}

@@ -150,7 +150,7 @@ test('report shows coverage and what to survey next', async () => {
 
 test('--help lists the commands', () => {
   const { output } = curatorProject(0).run('--help');
-  for (const name of ['new', 'check', 'export', 'import', 'report', 'publish', 'releases', 'rollback']) {
+  for (const name of ['new', 'check', 'export', 'import', 'import-survey', 'report', 'publish', 'releases', 'rollback']) {
     expect(output).toContain(`\n  ${name} `);
   }
 });
