@@ -1,7 +1,8 @@
+import { join } from 'node:path';
 import { readVtt, type Cue, type Sentence } from '../../src/lib/transcript';
-import { ffprobe } from '../media/ffmpeg';
+import { ffmpeg, ffprobe } from '../media/ffmpeg';
 import { encodeLevelled, measureSound, SOUND_FORMAT } from './level';
-import type { Speech } from './speak';
+import { inScratchFolder, type Speech } from './speak';
 import { spread, type Span } from './timing';
 
 /** A real voice has more in it to keep than the synthetic one. */
@@ -37,7 +38,12 @@ export async function adoptRecording(
   audioFile: string,
 ): Promise<Speech> {
   if ((await durationOf(file)) > MAX_MINUTES * 60) throw new Error(`it is over ${MAX_MINUTES} minutes long`);
-  await encodeLevelled(['-i', `file:${file}`], audioFile, RECORDING_FORMAT);
+  await inScratchFolder(async (tempDirectory) => {
+    // ffmpeg's downmix gain depends on the sample format, which differs between the measuring and encoding passes.
+    const monoFile = join(tempDirectory, 'mono.wav');
+    await ffmpeg(['-i', `file:${file}`, '-vn', '-ac', '1', '-c:a', 'pcm_f32le', monoFile]);
+    await encodeLevelled(['-i', monoFile], audioFile, RECORDING_FORMAT);
+  });
   const durationS = await durationOf(audioFile);
   if (timings !== undefined) return { durationS, cues: givenCues(timings, durationS) };
   return { durationS, cues: spread(sentences, { startS: 0, endS: durationS }, await pausesIn(audioFile)) };
