@@ -6,7 +6,9 @@ import { usePictures } from '@/store/use-pictures';
 /** The downloaded picture where there is one, and else the backend's. Undefined while that is being found out. */
 export function usePictureUri(path: string): string | undefined {
   const { api } = useServices();
-  const kept = useMediaCache(({ ready, paths }) => (ready ? paths.has(path) : undefined));
+  const kept = useMediaCache(({ ready, paths, isLikelyCached }) =>
+    ready || !isLikelyCached(path) ? paths.has(path) : undefined,
+  );
   const locate = usePictures((state) => state.locate);
 
   useEffect(() => {

@@ -100,6 +100,8 @@ export function createMediaCache(
   return {
     /** A URI on this device, or undefined when the file is not kept. Counts as a use. */
     uriOf: async (path: string) => (await open(path))?.uri,
+    /** An estimate from the usage log, for callers that cannot wait until the directory has been listed. */
+    isLikelyCached: (path: string) => uses.last(path) > 0,
     /** Downloads and verifies the file unless it is kept already. Rejects when it could not be kept. */
     keep: downloads.run,
     /** From the cache, or else from the network without keeping it. */
