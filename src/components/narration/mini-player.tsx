@@ -65,6 +65,7 @@ function PlayerBar({ track }: { track: NarrationTrack }) {
       )}
       <IconButton icon={X} tone="onInverse" label={t('narration.close')} onPress={close} />
       <YStack position="absolute" left={RADIUS.panel} right={RADIUS.panel} bottom={0} pointerEvents="none">
+        <YStack fullscreen backgroundColor="$onInverse" opacity={0.18} />
         <YStack
           height={2}
           borderRadius="$pill"
