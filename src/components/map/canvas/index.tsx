@@ -3,7 +3,7 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useLook } from '@/hooks/use-look';
 import type { Bounds } from '@/lib/geo';
 import { useServices } from '@/services/context';
-import { islandSources } from '../layers/island';
+import { islandSources, stackSources } from '../layers/island';
 import { MAP_ICONS } from './icons';
 import { MapboxSource } from './mapbox-source';
 import { MOVE_MS, ZOOM, type MapCanvasProps, type Padding } from './types';
@@ -30,7 +30,7 @@ function MapboxCanvas({ ref, label, sources, initialBounds, padding, movable = t
   const [firstView] = useState(() => cameraOn(initialBounds, padding));
   const [base, setBase] = useState<'loading' | 'streets' | 'drawing'>(streets ? 'loading' : 'drawing');
   const drawn = base === 'drawing' || look.highContrast;
-  const shown = drawn ? [...islandSources(look), ...sources] : sources.filter(({ drawingOnly }) => !drawingOnly);
+  const shown = drawn ? stackSources(islandSources(look), sources) : sources.filter(({ drawingOnly }) => !drawingOnly);
   const animationDuration = look.reduceMotion ? 0 : MOVE_MS;
 
   // No layer shows until a style has loaded, so the pins must not wait long for one that may never come.

@@ -3,7 +3,7 @@ import { Map as MapLibre, type GeoJSONSource, type MapGeoJSONFeature, type MapMo
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { useLook } from '@/hooks/use-look';
 import type { Bounds } from '@/lib/geo';
-import { islandSources } from '../layers/island';
+import { islandSources, stackSources } from '../layers/island';
 import { addIcon, applySources, BLANK_STYLE } from './maplibre-style';
 import { findPins, PinButtons, type Pin } from './pin-buttons';
 import { pressedFeature } from './pressed-feature';
@@ -88,9 +88,9 @@ export default function MapLibreCanvas({ ref, label, sources, padding, movable =
 
   useEffect(() => {
     if (!map) return;
-    const wanted = [...island, ...sources];
-    applySources(map, applied.current, wanted);
-    applied.current = wanted;
+    const stackedSources = stackSources(island, sources);
+    applySources(map, applied.current, stackedSources);
+    applied.current = stackedSources;
     map.getCanvas().setAttribute('aria-label', label);
   }, [map, island, sources, label]);
 

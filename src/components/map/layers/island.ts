@@ -14,6 +14,14 @@ const NAMES = part('town', 'peak', 'islet');
 /** The zoom from which each rank of name shows. */
 const NAME_ZOOMS = [0, 9.6, 11];
 
+/** Bottom to top. A `drawingOnly` source corrects the coast, so it goes under the height bands and the names. */
+export const stackSources = (island: MapSource[], sources: MapSource[]) => [
+  ...island.slice(0, 1),
+  ...sources.filter(({ drawingOnly }) => drawingOnly),
+  ...island.slice(1),
+  ...sources.filter(({ drawingOnly }) => !drawingOnly),
+];
+
 /** Our own drawing of the island, which needs no tiles. */
 export function islandSources({ palette, language, textScale, highContrast }: Look): MapSource[] {
   const names = NAME_ZOOMS.map((minzoom, index): MapLayer => ({
