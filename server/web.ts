@@ -36,6 +36,8 @@ function policyFor(webDir: string, publicUrl: string) {
     imgSrc: content,
     mediaSrc: content,
     connectSrc: content,
+    // A srcdoc frame is exempt, so this only stops the 360° page from navigating its own frame.
+    frameSrc: ["'none'"],
     objectSrc: ["'none'"],
     baseUri: ["'none'"],
     formAction: ["'none'"],

@@ -1,3 +1,17 @@
-export type WatchingServices = object;
+import { enterFullScreen } from './full-screen';
+import type { EnterFullScreen } from './full-screen/types';
+import { createGyroscopeService } from './gyroscope';
+import type { GyroscopeService } from './gyroscope/types';
+import { loadPanoramaPage } from './panorama-page';
 
-export const createWatchingServices = (): WatchingServices => ({});
+export type WatchingServices = {
+  enterFullScreen: EnterFullScreen;
+  gyroscope: GyroscopeService;
+  loadPanoramaPage(): Promise<string>;
+};
+
+export const createWatchingServices = (): WatchingServices => ({
+  enterFullScreen,
+  gyroscope: createGyroscopeService(),
+  loadPanoramaPage,
+});
