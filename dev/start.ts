@@ -7,57 +7,65 @@ import { createServer } from '../server/app';
 import { generate } from '../tools/generate';
 import { runExpo } from '../tools/run-expo';
 
-const folders = { contentDir: 'content', publishDir: 'build/dev' };
+const DIRECTORIES = { contentDir: 'content', publishDir: 'build/dev' };
+const PUBLISH_DEBOUNCE_MS = 100;
+const POLL_INTERVAL_MS = 500;
 
-function republishOnEdits() {
-  let queue: Promise<unknown> = Promise.resolve();
-  let waiting = false;
-  watch(folders.contentDir, { ignoreInitial: true }).on('all', () => {
-    if (waiting) return;
-    waiting = true;
-    queue = queue
-      .then(() => sleep(100))
-      .then(async () => {
-        waiting = false;
-        if ((await publish(folders)).changed) console.log('Published your edit. Reload the app to see it.');
-      })
-      .catch((error: Error) => console.error(error.message));
+/** Publishes after each content change. Returns a function that resolves when no publish is pending. */
+function watchContent() {
+  let queue = Promise.resolve();
+  let isQueued = false;
+
+  async function publishChanges() {
+    await sleep(PUBLISH_DEBOUNCE_MS);
+    isQueued = false;
+    const { changed } = await publish(DIRECTORIES);
+    if (changed) console.log('Published your edit. Reload the app to see it.');
+  }
+
+  watch(DIRECTORIES.contentDir, { ignoreInitial: true }).on('all', () => {
+    if (isQueued) return;
+    isQueued = true;
+    queue = queue.then(publishChanges).catch((error: Error) => console.error(error.message));
   });
   return () => queue;
 }
 
-/** Asks for the page and its script, so that the address is printed only once it opens at once. */
-async function warmUp(address: string) {
-  for (;;) {
-    const page = await fetch(address).then(
-      (answer) => answer.text(),
-      () => '',
-    );
-    const script = /<script src="([^"]+)"/.exec(page)?.[1];
-    if (script) return void (await (await fetch(address + script)).arrayBuffer());
-    await sleep(500);
+/** Polls Metro at `origin`, then requests the web bundle, which Metro builds on first use. */
+async function waitForBundle(origin: string) {
+  let bundlePath: string | undefined;
+  while (!bundlePath) {
+    await sleep(POLL_INTERVAL_MS);
+    const response = await fetch(origin).catch(() => undefined);
+    bundlePath = response && /<script src="([^"]+)"/.exec(await response.text())?.[1];
   }
+  // Metro prints its own build errors, and a slow first build may outlast fetch's timeout.
+  await fetch(origin + bundlePath)
+    .then((response) => response.arrayBuffer())
+    .catch(() => {});
 }
 
 async function main() {
   console.log('Publishing the content and bundling the app. The first run takes a minute or two.');
-  await Promise.all([publish(folders), generate()]);
+  await Promise.all([publish(DIRECTORIES), generate()]);
 
   const port = Number(process.env.PORT) || (await getPort({ port: portNumbers(8081, 8180) }));
   const apiPort = await getPort({ port: portNumbers(port + 1, port + 100) });
-  // Phones need to reach this machine; a browser does not, so the network is opt-in.
-  const lan = process.argv.includes('--lan');
+  // Only a phone needs to reach this computer over the network, so that is opt-in.
+  const useLan = process.argv.includes('--lan');
 
-  const published = republishOnEdits();
-  const backend = createServer({ ...folders, signingKeys: [randomBytes(32).toString('hex')] });
-  backend.addHook('onRequest', async () => void (await published()));
-  await backend.listen({ port: apiPort, host: lan ? '0.0.0.0' : 'localhost' });
+  const waitForPublish = watchContent();
+  const backend = createServer({ ...DIRECTORIES, signingKeys: [randomBytes(32).toString('hex')] });
+  backend.addHook('onRequest', async ({ url }) => {
+    if (url === '/catalogue.json') await waitForPublish();
+  });
+  await backend.listen({ port: apiPort, host: useLan ? '0.0.0.0' : 'localhost' });
 
-  const address = `http://localhost:${port}`;
-  void warmUp(address).then(() => console.log(`\nJeongnang is at ${address}\n`));
-  await runExpo(['start', 'dev', '--dev-client', lan ? '--lan' : '--localhost', '--port', String(port)], {
+  const origin = `http://localhost:${port}`;
+  void waitForBundle(origin).then(() => console.log(`\nJeongnang is at ${origin}\n`));
+  await runExpo(['start', 'dev', '--dev-client', useLan ? '--lan' : '--localhost', '--port', String(port)], {
     env: { EXPO_NO_METRO_LAZY: '1', EXPO_PUBLIC_DEV_API_PORT: String(apiPort) },
-    quiet: !lan,
+    quiet: !useLan,
   });
   process.exit();
 }
