@@ -43,13 +43,13 @@ function BearingAnchor({ bearing, width, style, hidden, children }: AnchorProps)
 function LeaderLine({ length }: { length: number }) {
   return (
     <YStack height={length} alignItems="center" pointerEvents="none">
-      <YStack flex={1} width={2} backgroundColor="$card" boxShadow={SHADOW.card} />
+      <YStack flex={1} width={2} backgroundColor="$onInverse" boxShadow={SHADOW.card} />
       <YStack
         width={14}
         height={14}
         borderRadius="$pill"
         borderWidth={3}
-        borderColor="$card"
+        borderColor="$onInverse"
         backgroundColor="$accent"
       />
     </YStack>

@@ -3,13 +3,37 @@ import { getAccess, isAccessAssumed, isFacility, isWheelchairUsable, type Poi } 
 import { Icon } from '../ui/icon';
 import { FACILITY_ICONS, SITE_TYPE_ICONS, TRAVELLER_ICONS, VALUE_LOOKS } from '../ui/symbols';
 
-const ACCESS_ICONS = { yes: TRAVELLER_ICONS.wheelchair, no: VALUE_LOOKS.no.icon, unknown: VALUE_LOOKS.unknown.icon };
+const ACCESS_BADGES = {
+  yes: { shape: TRAVELLER_ICONS.wheelchair, size: 12, tone: 'card', fill: '$accent' },
+  no: { shape: VALUE_LOOKS.no.icon, size: 12, tone: 'card', fill: '$bad' },
+  // This icon includes its own circle.
+  unknown: { shape: VALUE_LOOKS.unknown.icon, size: 16, tone: 'ink', fill: '$card' },
+} as const;
+const BADGE_SIZE = 16;
 
 /** Among facilities, the accent colour is reserved for those known to be usable with a wheelchair. */
 export function getPoiTone(poi: Poi) {
   if (!isFacility(poi)) return 'muted';
   if (poi.accessible === false) return 'bad';
   return isWheelchairUsable(poi) ? 'accent' : 'muted';
+}
+
+function AccessBadge({ access }: { access: keyof typeof ACCESS_BADGES }) {
+  const { fill, ...icon } = ACCESS_BADGES[access];
+  return (
+    <YStack
+      position="absolute"
+      top={-4}
+      right={-5}
+      padding={(BADGE_SIZE - icon.size) / 2}
+      borderRadius="$pill"
+      borderWidth={1.5}
+      borderColor="$card"
+      backgroundColor={fill}
+    >
+      <Icon {...icon} />
+    </YStack>
+  );
 }
 
 /** A POI's icon on a disc. A facility's corner badge shows its access, so that colour is not the only cue. */
@@ -28,20 +52,7 @@ export function PoiIcon({ poi, small }: { poi: Poi; small?: boolean }) {
   return (
     <YStack padding={padding} borderRadius="$pill" backgroundColor={`$${tone}Tint`}>
       <Icon shape={FACILITY_ICONS[poi.kind]} size={size} tone={tone} />
-      {(access !== 'unknown' || isAccessAssumed(poi.kind)) && (
-        <YStack
-          position="absolute"
-          top={-4}
-          right={-5}
-          padding={2}
-          borderRadius="$pill"
-          borderWidth={1.5}
-          borderColor="$card"
-          backgroundColor={`$${tone}`}
-        >
-          <Icon shape={ACCESS_ICONS[access]} size={12} tone="card" />
-        </YStack>
-      )}
+      {(access !== 'unknown' || isAccessAssumed(poi.kind)) && <AccessBadge access={access} />}
     </YStack>
   );
 }
