@@ -23,16 +23,7 @@ export type Probe = {
   streams: { codec_type: string; codec_name: string; width?: number; height?: number; channels?: number }[];
 };
 
-export async function ffprobe(file: string): Promise<Probe> {
-  const report = await runProgram('ffprobe', [
-    '-v',
-    'error',
-    '-of',
-    'json',
-    '-show_format',
-    '-show_streams',
-    '-i',
-    file,
-  ]);
-  return JSON.parse(report) as Probe;
+export async function ffprobe(file: string, inputOptions: readonly string[] = []): Promise<Probe> {
+  const reportOptions = ['-v', 'error', '-of', 'json', '-show_format', '-show_streams'];
+  return JSON.parse(await runProgram('ffprobe', [...reportOptions, ...inputOptions, '-i', file])) as Probe;
 }
