@@ -7,6 +7,9 @@ import { refuse } from './replies';
 
 export type PublishedFile = { location: string; type: string; size: number; etag: string; modified: string };
 
+/** Twice Node's default, which halves the thread-pool round trips of a large range. */
+const READ_CHUNK_BYTES = 128 * 1024;
+
 /** The one range to send. Anything that a server may ignore, such as several ranges, gets the whole file. */
 function chooseRange({ range, 'if-range': ifRange }: IncomingHttpHeaders, { size, etag }: PublishedFile) {
   // A hashed path never changes, so an If-Range date always holds. Only a foreign tag does not.
@@ -41,5 +44,6 @@ export function sendMedia(
   if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
   const length = range ? range.end - range.start + 1 : size;
   reply.headers(validators).headers({ 'accept-ranges': 'bytes', 'content-type': file.type, 'content-length': length });
-  return reply.send(method === 'HEAD' ? undefined : createReadStream(file.location, range));
+  if (method === 'HEAD') return reply.send();
+  return reply.send(createReadStream(file.location, { ...range, highWaterMark: READ_CHUNK_BYTES }));
 }
