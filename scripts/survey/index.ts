@@ -11,9 +11,11 @@ type DraftFile = DraftRoute & { file: string; rows: SurveyRow[] };
 /** A row with an empty course cell, as under a merged cell, belongs to the course of the row above. */
 function groupByCourse(rows: SurveyRow[]): Map<string, SurveyRow[]> {
   const rowsByCourse = new Map<string, SurveyRow[]>();
-  let course = rows.find((row) => row.course)?.course ?? '';
+  // A row without a position may be a row of units or totals.
+  const namesCourse = (row: SurveyRow) => row.course !== '' && row.position !== undefined;
+  let course = rows.find(namesCourse)?.course ?? '';
   for (const row of rows) {
-    if (row.course && row.position) course = row.course;
+    if (namesCourse(row)) course = row.course;
     // The key becomes part of a file name.
     const key = course.replace(/[^\p{L}\p{N}]+/gu, '-');
     if (!rowsByCourse.has(key)) rowsByCourse.set(key, []);

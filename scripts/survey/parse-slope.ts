@@ -4,8 +4,8 @@ import { CROSS_SLOPE } from './parse-obstacles';
 const NUMBER = String.raw`(?<!\d|\d\.)\d+(?:\.\d+)?`;
 /** "8", "8~12", "4도~6" or "8-12-10". */
 const RANGE = String.raw`${NUMBER}(?:\s*[도°%]?\s*[~-]\s*${NUMBER})*`;
-/** 도 also starts 도보 (on foot), 도착 (arrival) and other words. */
-const FIGURE = new RegExp(String.raw`(${RANGE})\s*(°|%|도(?![보착서립민]))`, 'g');
+/** °C is a temperature, and 도 also starts 도보 (on foot), 도착 (arrival) and other words. */
+const FIGURE = new RegExp(String.raw`(${RANGE})\s*(°(?!C)|%|도(?![보착서립민]))`, 'g');
 const FIGURE_WITHOUT_UNIT = new RegExp(
   String.raw`(?:경사도?|기울기|각도)[\s:약]*(${RANGE})\s*(?=정도|[,)|]|\.\s|$)`,
   'g',

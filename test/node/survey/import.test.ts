@@ -68,6 +68,11 @@ test('each course of a survey gets its own draft', async () => {
   ]);
 });
 
+test('a row of units under the header starts no course', async () => {
+  const survey = formatSurvey([{ lat: '도', lng: '도', course: '번호' }, {}, {}], LAYOUTS.courses);
+  expect(await importContents(survey)).toHaveLength(1);
+});
+
 test.each([
   ['an empty file', '', 'No header row has the columns "위도", "경도"'],
   ['a survey of one row', formatSurvey([{}]), 'needs two rows with a position'],

@@ -54,6 +54,7 @@ describe('slopes', () => {
     '평탄하지 않은 길',
     '횡경사 4도',
     '360도 전망',
+    '용천수 15℃',
   ])('%s is no slope', (text) => expect(parseText(text).current).toBeUndefined());
 
   test('the figure of a row that only ends a slope belongs to the ended slope', () => {
