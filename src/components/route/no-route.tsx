@@ -15,7 +15,7 @@ import { MapFrame, MINI_MAP_PADDING, ScaledMap } from './map/scaled-map';
 import { createEndpointLabelSource, createEndpointSource, createLandSource } from './map/sources';
 import { useRouteText } from './use-route-text';
 
-const MARGIN_M = 80;
+const MARGIN_M = 50;
 
 function FacilityMap({ site, facilities }: { site: Site; facilities: Facility[] }) {
   const { t, local } = useText();

@@ -15,7 +15,7 @@ import type { RouteViewProps } from './use-course';
 const LIMITS_PCT = [GENTLE_LIMIT_PCT, RAMP_LIMIT_PCT];
 /** Below this, the label of the steepest reading would overlap the 8.33% label. */
 const MIN_PEAK_LABEL_PCT = 12;
-const SIZE = { height: 96, axisWidth: 44, labelHeight: 18 };
+const SIZE = { plotHeight: 84, axisWidth: 44, labelHeight: 18 };
 const ARROW = { height: 12, minBarWidth: 7 };
 const SELECTION_PADDING = 2.5;
 const BAR = { minHeight: 4, minWidth: 2, gap: 1.5, radius: 3 };
@@ -46,10 +46,12 @@ export function SlopeChart({ course, selected, onSelect }: RouteViewProps) {
   const [width, setWidth] = useState(0);
   const { steepestPct = 0 } = summarise(course);
 
-  const height = SIZE.height * scale;
+  const plotHeight = SIZE.plotHeight * scale;
+  const hasUnmeasuredSlope = course.stretches.some(({ grade }) => grade === 'sloped');
+  const usedShare = hasUnmeasuredSlope ? 1 : heightShare(Math.max(steepestPct, RAMP_LIMIT_PCT), steepestPct);
+  const height = usedShare * plotHeight + ARROW.height;
   const bars = width > 0 ? layOutBars(course.stretches, width) : [];
-  const getY = (pct: number) =>
-    height - Math.max(BAR.minHeight, heightShare(pct, steepestPct) * (height - ARROW.height));
+  const getY = (pct: number) => height - Math.max(BAR.minHeight, heightShare(pct, steepestPct) * plotHeight);
   const getBarTop = ({ stretch }: Bar) => getY(stretch.pct ?? 0);
   const buildGradePath = (grade: Grade, getTop: (bar: Bar) => number) =>
     bars.map((bar) => (bar.stretch.grade === grade ? buildBarPath(bar, getTop(bar), height) : '')).join('');

@@ -19,7 +19,8 @@ import { isAtStart, useRouteText } from './use-route-text';
 /** Between these bounds, every hazard over the limits is listed without a tap. */
 const INITIAL_HAZARD_COUNT = { min: 2, max: 4 };
 
-const NO_BREAK_SPACE = '\u00A0';
+/** Prevents a line break between a number and its unit. */
+const joinUnits = (text: string) => text.replace(/(\d) ([ck]?m)\b/g, '$1\u00A0$2');
 
 const isClimb = (hazard: Hazard) => hazard.type === 'stretch' && hazard.direction === 'up';
 
@@ -37,24 +38,18 @@ function useExplanation(course: Course, needs: Needs | undefined, direction: Tra
   const steepCount = course.stretches.filter(({ grade }) => grade === 'steep').length;
   const unmeasuredSlopes = course.stretches.filter(({ grade }) => grade === 'sloped');
 
-  function describeFirstHazard(first: Hazard) {
-    if (isAtStart(first)) return t('verdict.overAtStart', { count: overLimit.length });
-    const distance = formatDistance(first.fromM).replace(' ', NO_BREAK_SPACE);
-    return t('verdict.over', { count: overLimit.length, distance });
-  }
+  const reversed = {
+    count: overLimitReversed.length,
+    direction: t(`verdict.direction.${OPPOSITE_DIRECTION[direction]}`),
+  };
 
   function describeLimits() {
-    if (overLimit[0]) return describeFirstHazard(overLimit[0]);
+    const [first] = overLimit;
     if (!needs) return steepCount > 0 && t('verdict.steep', { count: steepCount });
-    return hasReadings && overLimitReversed.length === 0 && t('verdict.within');
-  }
-
-  function describeOppositeDirection() {
-    const values = {
-      count: overLimitReversed.length,
-      direction: t(`verdict.direction.${OPPOSITE_DIRECTION[direction]}`),
-    };
-    return values.count > 0 && t(overLimit.length > 0 ? 'verdict.alsoOverReversed' : 'verdict.overReversed', values);
+    if (first && isAtStart(first)) return t('verdict.overAtStart', { count: overLimit.length });
+    if (first) return t('verdict.over', { count: overLimit.length, distance: formatDistance(first.fromM) });
+    if (reversed.count > 0) return t('verdict.overReversed', reversed);
+    return hasReadings && t('verdict.within');
   }
 
   function describeCoverage() {
@@ -64,7 +59,8 @@ function useExplanation(course: Course, needs: Needs | undefined, direction: Tra
     return comesFirst ? t('verdict.unmeasuredBefore') : t('verdict.unmeasured', { count: unmeasuredSlopes.length });
   }
 
-  return [describeLimits(), describeCoverage(), describeOppositeDirection()].filter(Boolean).join(' ');
+  const alsoReversed = overLimit.length > 0 && reversed.count > 0 && t('verdict.alsoOverReversed', reversed);
+  return [describeLimits(), describeCoverage(), alsoReversed].filter(Boolean).join(' ');
 }
 
 export function VerdictCard({ course, direction }: { course: Course; direction: TravelDirection }) {
@@ -86,14 +82,14 @@ export function VerdictCard({ course, direction }: { course: Course; direction: 
 
   return (
     <Callout {...outcomeLook(verdict.outcome, needs)} title={title}>
-      <Text variant="small">{explanation}</Text>
+      <Text variant="small">{joinUnits(explanation)}</Text>
       <YStack gap={3} marginTop={3}>
         {visibleItems.map((hazard) => (
           <Text key={hazard.id} variant="small">
             <Text variant="small" strong>
-              {describeHazard(hazard)}
+              {joinUnits(describeHazard(hazard))}
             </Text>
-            {` · ${[describePosition(hazard), describeSeverity(hazard)].filter(Boolean).join(', ')}`}
+            {` · ${[joinUnits(describePosition(hazard)), describeSeverity(hazard)].filter(Boolean).join(', ')}`}
           </Text>
         ))}
       </YStack>

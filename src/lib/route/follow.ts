@@ -7,7 +7,8 @@ import type { Hazard } from './verdict';
 
 /** Fixes arrive about 5 s apart, so this threshold puts the warning about 30 m ahead. */
 const WARNING_DISTANCE_M = 35;
-const PASSED_DISTANCE_M = 6;
+/** A hazard stays active this far past its end, because a fix can be ahead of the traveller. */
+const PASSED_DISTANCE_M = 12;
 const MAX_ACCURACY_M = 30;
 const PATH_MARGIN_M = 20;
 /** Tightens the two thresholds above during recovery, so that a borderline signal does not toggle the status. */
@@ -19,7 +20,7 @@ const TURNED_BACK_DISTANCE_M = 40;
 const MIN_HEADING_BASELINE_M = 12;
 const HISTORY = { minSpacingM: 3, maxLength: 15 };
 /** Added to a candidate's distance from the fix, in metres. */
-const PENALTY = { perMetreJumped: 0.2, maxJump: 15, oppositeHeading: 22 };
+const PENALTY = { perMetreJumped: 0.1, maxJump: 20, oppositeHeading: 22 };
 
 export type TrackingStatus = 'onPath' | 'offPath' | 'poorFix' | 'turnedBack' | 'arrived';
 

@@ -78,11 +78,17 @@ function getLabelCandidates(label: Box, gap: number) {
 /**
  * Moves each label, in order, to a side of its point where it covers no earlier label and none of `blockers`.
  * A label with no such side is dropped, unless `isRequired`: then it takes the side that covers the fewest blockers.
+ * No label extends further than `maxOffsetX` from the origin.
  */
-export function positionLabels<T extends Box & { isRequired: boolean }>(labels: T[], blockers: Box[], gap: number) {
+export function positionLabels<T extends Box & { isRequired: boolean }>(
+  labels: T[],
+  blockers: Box[],
+  { gap, maxOffsetX }: { gap: number; maxOffsetX: number },
+) {
   const positioned: (T & { anchor: string })[] = [];
   for (const label of labels) {
     const [best] = getLabelCandidates(label, gap)
+      .filter((box) => Math.abs(box.x) + box.width / 2 <= maxOffsetX)
       .filter((box) => !positioned.some((other) => isOverlapping(box, other)))
       .map((box) => ({ box, overlapCount: blockers.filter((blocker) => isOverlapping(box, blocker)).length }))
       .sort((a, b) => a.overlapCount - b.overlapCount);

@@ -36,7 +36,9 @@ function getObstacleSeverity(obstacle: Obstacle, needs?: Needs): Severity | unde
   if (avoidable) return undefined;
   if (kind === 'steps') return needs?.wheels ? 'over' : 'care';
   if (kind !== 'lip' && kind !== 'narrow') return 'care';
-  if (needs?.wheels === false || !hindersWheels(obstacle)) return undefined;
+  if (!hindersWheels(obstacle)) return undefined;
+  // On foot, a lip is a trip hazard and width is not a constraint.
+  if (needs?.wheels === false) return kind === 'lip' ? 'care' : undefined;
   const sizeCm = kind === 'lip' ? heightCm : widthCm;
   return needs && sizeCm !== undefined ? 'over' : 'care';
 }

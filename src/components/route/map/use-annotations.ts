@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useLook } from '@/hooks/use-look';
 import { useText } from '@/hooks/use-text';
 import type { LatLng } from '@/lib/geo';
@@ -6,6 +7,7 @@ import { placeAt, type Course, type Obstacle } from '@/lib/route/course';
 import { getEntryPosition, type Stop } from '@/lib/route/itinerary';
 import { createProjection, getMidpoint, positionLabels, removeOverlaps, samplePositions } from '@/lib/route/map-layout';
 import { formatSlope, slopeBand, type SlopeBand } from '@/lib/route/slope';
+import { GUTTER } from '@/tamagui.config';
 import type { RouteViewProps } from '../use-course';
 
 /** At a text scale of 1. `gap` is the distance from the labelled point to the label's padded box. */
@@ -46,6 +48,7 @@ function getPinPriority(entry: Obstacle | Stop, selectedPinId?: string): number 
 export function useAnnotations({ course, entries, selected }: RouteViewProps, metresPerPoint: number) {
   const { t } = useText();
   const { textScale } = useLook();
+  const halfViewWidth = useWindowDimensions().width / 2 - GUTTER;
   const selectedPinId = selected?.type === 'stretch' ? undefined : selected?.id;
 
   return useMemo(() => {
@@ -75,8 +78,10 @@ export function useAnnotations({ course, entries, selected }: RouteViewProps, me
     const badgeBoxes = pins
       .filter(({ entry }) => entry.type === 'stop' && entry.facility.accessible)
       .map(({ x, y }) => ({ x: x + BADGE.offset, y: y - BADGE.offset, width: BADGE.size, height: BADGE.size }));
-    const labels = positionLabels(labelBoxes, [...pathBoxes, ...pins, ...badgeBoxes], LABEL.gap);
+    // While the whole route is in view, its labels must be too.
+    const maxOffsetX = pathBoxes.every(({ x }) => Math.abs(x) < halfViewWidth) ? halfViewWidth : Infinity;
+    const labels = positionLabels(labelBoxes, [...pathBoxes, ...pins, ...badgeBoxes], { gap: LABEL.gap, maxOffsetX });
 
     return { endpoints, pins, labels };
-  }, [course, entries, selectedPinId, metresPerPoint, t, textScale]);
+  }, [course, entries, selectedPinId, metresPerPoint, halfViewWidth, t, textScale]);
 }
