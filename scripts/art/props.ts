@@ -1,7 +1,7 @@
 import type { MotifName } from './motifs';
 
 /** Decides where a motif goes round the viewer. A `single` one appears once; a `hung` one is drawn about its centre. */
-export type PropKind = 'single' | 'tall' | 'stem' | 'figure' | 'low' | 'afloat' | 'hung';
+export type PropKind = 'single' | 'tall' | 'stem' | 'figure' | 'low' | 'wall' | 'afloat' | 'hung';
 
 const prop = (kind: PropKind, size: number, en: string, ko: string) => ({ kind, size, name: { en, ko } });
 
@@ -19,11 +19,12 @@ export const PROPS = {
   harbourBridge: prop('single', 0.32, 'a bridge with a sail-shaped tower', '돛 모양 주탑의 다리'),
   horseLighthouse: prop('single', 0.44, 'a pony-shaped lighthouse', '조랑말 등대'),
   joinedTrees: prop('single', 0.35, 'two joined trees', '연리목'),
+  lavaCave: prop('single', 0.42, 'a lava cave', '용암동굴'),
   lighthouse: prop('single', 0.53, 'a lighthouse', '등대'),
   memorialStone: prop('single', 0.46, 'a memorial stone', '위령비'),
   memorialTower: prop('single', 0.33, 'a memorial tower', '기념탑'),
   observatory: prop('single', 0.48, 'an observatory', '천문대'),
-  rocket: prop('single', 0.36, 'a rocket', '로켓'),
+  parkedRocket: prop('single', 0.4, 'a rocket', '로켓'),
   scholarsHouse: prop('single', 0.55, 'a house with a round window', '둥근 창이 난 집'),
   sculpture: prop('single', 0.4, 'sculpture', '조각'),
   shellChapel: prop('single', 0.55, 'a shell-shaped chapel', '전복 모양의 성당'),
@@ -62,6 +63,7 @@ export const PROPS = {
   camera: prop('figure', 0.44, 'a camera', '카메라'),
   carrots: prop('figure', 0.5, 'carrots', '당근'),
   chair: prop('figure', 0.5, 'painted chairs', '색칠한 의자'),
+  crab: prop('figure', 0.36, 'crabs', '게'),
   deer: prop('figure', 0.43, 'deer', '사슴'),
   easel: prop('figure', 0.38, 'a painting of an ox', '황소 그림'),
   egret: prop('figure', 0.45, 'egrets', '백로'),
@@ -83,7 +85,9 @@ export const PROPS = {
   sandcastle: prop('figure', 0.42, 'sandcastles', '모래성'),
   stalagmites: prop('figure', 0.6, 'cave formations', '동굴 생성물'),
   standingStone: prop('figure', 0.47, 'standing stones', '거석'),
+  stoneMound: prop('figure', 0.7, 'small graves', '작은 무덤'),
   surfboard: prop('figure', 0.46, 'surfboards', '서핑보드'),
+  swimRing: prop('figure', 0.6, 'swim rings', '튜브'),
   tent: prop('figure', 0.52, 'tents', '텐트'),
   vase: prop('figure', 0.58, 'glazed vases', '도자기'),
   vendor: prop('figure', 0.6, 'a market trader', '상인'),
@@ -97,7 +101,6 @@ export const PROPS = {
   cairn: prop('low', 0.85, 'small stone towers', '작은 돌탑'),
   canola: prop('low', 0.85, 'wild flowers', '들꽃'),
   coral: prop('low', 0.7, 'coral', '산호'),
-  crab: prop('low', 0.4, 'crabs', '게'),
   crate: prop('low', 0.6, 'crates of fruit', '과일 상자'),
   crinum: prop('low', 0.48, 'crinum lilies', '문주란'),
   fern: prop('low', 0.9, 'ferns', '고사리'),
@@ -111,10 +114,9 @@ export const PROPS = {
   rocks: prop('low', 0.7, 'lava rocks', '용암 바위'),
   saltPan: prop('low', 0.7, 'salt pans', '돌염전'),
   silverGrass: prop('low', 0.75, 'silver grass', '억새'),
-  stoneMound: prop('low', 0.7, 'small graves', '작은 무덤'),
-  stoneWall: prop('low', 0.75, 'stone walls', '돌담'),
-  swimRing: prop('low', 0.7, 'swim rings', '튜브'),
   tulips: prop('low', 0.8, 'tulips', '튤립'),
+
+  stoneWall: prop('wall', 0.75, 'stone walls', '돌담'),
 
   dolphin: prop('afloat', 0.5, 'dolphins', '돌고래'),
   fishingBoat: prop('afloat', 0.6, 'fishing boats', '고깃배'),

@@ -2,7 +2,7 @@ import { formatDistance } from '../../src/lib/geo';
 import type { Around } from '../art/scene';
 import type { Bilingual } from '../formats/common';
 import { COMPASS, degreesApart } from './compass';
-import { CLOSE_BY_M, isCloseBy, nameOf } from './facilities';
+import { CLOSE_BY_M, isCloseBy, nameOf, NO_POSITIONS } from './facilities';
 import type { Horizon } from './horizon';
 import type { View } from './view';
 
@@ -48,7 +48,9 @@ export function describeView({ around, horizon, signposts }: View, drawn: Biling
   const sentences = [
     { en: `An illustrated view ${setting.en}.`, ko: `그림으로 만든 ${setting.ko} 풍경입니다.` },
     ...list({ en: 'Drawn around you, not in their real places', ko: '실제 위치와 관계없이 둘레에 그린 것' }, drawn),
+    { en: 'It does not show real paths, surfaces or slopes.', ko: '실제 길과 바닥, 경사는 나타내지 않습니다.' },
   ];
+  if (signposts.length === 0) sentences.push({ en: `${NO_POSITIONS.en}.`, ko: `${NO_POSITIONS.ko}.` });
   const directions = COMPASS.flatMap((point) => {
     const isThatWay = (bearing: number) => degreesApart(bearing, point.bearing) < 22.5;
     const facilities = signposts.filter((signpost) => !isCloseBy(signpost) && isThatWay(signpost.bearing));
@@ -60,8 +62,8 @@ export function describeView({ around, horizon, signposts }: View, drawn: Biling
   if (horizon || signposts.length > 0) {
     sentences.push(
       {
-        en: 'These directions are real, with distances in a straight line from the entrance.',
-        ko: '다음은 실제 방향이며, 거리는 입구에서 잰 직선거리입니다.',
+        en: 'These directions are real, with distances in a straight line from the map pin.',
+        ko: '다음은 실제 방향이며, 거리는 지도 핀에서 잰 직선거리입니다.',
       },
       ...list(
         { en: `Within ${CLOSE_BY_M} m`, ko: `${CLOSE_BY_M} m 이내` },

@@ -6,7 +6,8 @@ import type { Layers } from './layers';
 import { LOOP } from './movers';
 import { FRAME, type Picture } from './sphere';
 
-const H264 = '-c:v libx264 -preset veryfast -crf 23 -threads 1 -pix_fmt yuv420p -movflags +faststart -an'.split(' ');
+const H264 =
+  '-c:v libx264 -preset veryfast -trellis 1 -crf 25 -threads 1 -pix_fmt yuv420p -movflags +faststart -an'.split(' ');
 const COLOUR = '-colorspace bt709 -color_primaries bt709 -color_trc iec61966-2-1 -color_range tv'.split(' ');
 
 /** A picture that runs off one side of the frame comes back in at the other. */
@@ -15,7 +16,7 @@ function acrossSeam(picture: Picture): Picture[] {
   return crosses ? [picture, { ...picture, left: picture.left - Math.sign(picture.left) * FRAME.width }] : [picture];
 }
 
-/** Stills are converted once: the backdrop is looped, and an overlay holds its last frame. */
+/** The first picture is the still, which is converted once and looped. The others are overlaid in order. */
 function filterGraph(pictures: Picture[]): string {
   const steps = pictures.map(({ left, top }, n) => {
     const converted = `[${n}]scale=out_color_matrix=bt709`;
@@ -26,8 +27,8 @@ function filterGraph(pictures: Picture[]): string {
   return steps.join(';');
 }
 
-export async function encodeLoop({ backdrop, farMovers, scenery, nearMovers }: Layers, file: string): Promise<void> {
-  const pictures = [backdrop, ...farMovers, scenery, ...nearMovers].flatMap(acrossSeam);
+export async function encodeLoop({ still, sprites }: Layers, file: string): Promise<void> {
+  const pictures = [still, ...sprites].flatMap(acrossSeam);
   const workDir = await mkdtemp(path.join(tmpdir(), 'jeongnang-360-'));
   try {
     const inputs = await Promise.all(

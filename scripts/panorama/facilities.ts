@@ -7,6 +7,9 @@ import { degreesApart, sightline, thinOut } from './compass';
 export const CLOSE_BY_M = 10;
 const SAME_WAY_DEG = 45;
 
+/** Without this, a view with no signs would read as a site with no facilities. */
+export const NO_POSITIONS = { en: 'Facility positions not surveyed', ko: '시설 위치 미조사' };
+
 export interface Signpost {
   kind: FacilityFile['kind'];
   accessible?: boolean;

@@ -1,8 +1,8 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { distanceM, type LatLng } from '../../src/lib/geo';
-import { readSiteFile } from '../art/site-folders';
+import { ContentError, Findings } from '../content/findings';
 import { bilingual } from '../formats/common';
 
 export const HORIZON_FILE = 'horizon.json';
@@ -25,9 +25,21 @@ const horizonFile = z.strictObject({
 
 export type Horizon = z.infer<typeof horizonFile>;
 
-/** Nothing when the horizon was never measured, or was measured from somewhere else. */
+/** Generated, so it needs no line numbers, and JSON.parse is far cheaper than the YAML reader. */
+function parseHorizonFile(file: string): Horizon {
+  try {
+    return horizonFile.parse(JSON.parse(readFileSync(file, 'utf8')));
+  } catch {
+    const findings = new Findings();
+    findings.problem({ file }, 'the file is damaged; restore it, or make it again: npm run content -- terrain TILES');
+    throw new ContentError(findings.problems, 'This site was not drawn.');
+  }
+}
+
+/** Undefined when the horizon was never measured, or was measured more than `HOLDS_WITHIN_M` from `viewpoint`. */
 export function readHorizon(siteDir: string, viewpoint: LatLng): Horizon | undefined {
-  if (!existsSync(path.join(siteDir, HORIZON_FILE))) return undefined;
-  const horizon = readSiteFile(siteDir, HORIZON_FILE, horizonFile);
+  const file = path.join(siteDir, HORIZON_FILE);
+  if (!existsSync(file)) return undefined;
+  const horizon = parseHorizonFile(file);
   return distanceM(horizon.from, viewpoint) <= HOLDS_WITHIN_M ? horizon : undefined;
 }

@@ -1,10 +1,8 @@
-import type { Light } from '../art/lights';
 import { butterfly } from '../art/motifs/animals';
 import { rotor } from '../art/motifs/landmarks';
 import type { Colour } from '../art/paints';
-import { bright, createSheet, type Pen } from '../art/pen';
+import { bright, type Pen } from '../art/pen';
 import { blade, ellipse, times } from '../art/shapes';
-import { FRAME, type Picture, rasterise, rowOf, xOf } from './sphere';
 
 export const LOOP = { frames: 96, perSecond: 24 };
 
@@ -135,23 +133,3 @@ export const turningRotor = (scale: number): Motion => ({
   height: 390 * scale,
   prepare: (pen) => (phase) => pen.at(0, 0, scale, () => rotor(pen), phase * 120),
 });
-
-// H.264 keeps colour for blocks of 2 × 2 pixels, so ffmpeg lays pictures only at even places.
-const even = (value: number) => 2 * Math.round(value / 2);
-
-/** Every frame of a mover, one below the other, with its place in the video's frame. */
-export async function filmMover(mover: Mover, light: Light): Promise<Picture> {
-  const [width, height] = [even(mover.width), even(mover.height)];
-  const x = xOf(mover.bearing) + FRAME.width / 2;
-  const y = rowOf(mover.y);
-  const [left, top] = [even(x - width / 2), even(y - height / 2)];
-  const sheet = createSheet(light);
-  const pen = sheet.pen(`${mover.bearing}`);
-  const draw = mover.prepare(pen);
-  const start = pen.random(0, 1);
-  times(LOOP.frames, (frame) =>
-    pen.at(x - left, y - top + frame * height, 1, () => draw((start + frame / LOOP.frames) % 1)),
-  );
-  const { pixels } = await rasterise(sheet, 0, 0, width, height * LOOP.frames);
-  return { pixels, left, top, width, height };
-}

@@ -1,9 +1,9 @@
 import { times } from '../art/shapes';
 import { wholeBearing } from './compass';
 import type { Horizon } from './horizon';
-import { FRAME } from './sphere';
+import { CIRCUMFERENCE } from './sphere';
 
-const UNITS_PER_DEGREE = FRAME.width / 360;
+const UNITS_PER_DEGREE = CIRCUMFERENCE / 360;
 
 /** The pen rounds to whole units, which would step a gentle slope, so outlines are drawn this much too large. */
 export const DETAIL = 10;

@@ -2,10 +2,19 @@ import sharp from 'sharp';
 import type { Sheet } from '../art/pen';
 import { radians, times } from '../art/shapes';
 
-/** Equirectangular: north is the centre column, east is three quarters across, and the horizon is the middle row. */
-export const FRAME = { width: 2048, height: 1024 };
-/** Pictures stand this far from the eye, so that one of their units is one pixel at the horizon. */
+/**
+ * Equirectangular: north is the centre column, east is three quarters across, and the horizon is the middle row.
+ * It fits within 2560 × 1440, the limit of many mid-range phones' H.264 decoders.
+ */
+export const FRAME = { width: 2560, height: 1280 };
+/** Drawing units in 360°. */
+export const CIRCUMFERENCE = 2048;
+/** The scale at the horizon. A multiple of 4 units is a whole number of pixels. */
+export const PIXELS_PER_UNIT = FRAME.width / CIRCUMFERENCE;
+/** At this distance from the eye, one pixel of a picture is one pixel of the frame at the horizon. */
 const RADIUS = FRAME.width / (2 * Math.PI);
+/** The density at which sharp renders one SVG unit as one pixel. */
+const SVG_DPI = 72;
 
 /** RGBA pixels whose top left corner is at (`left`, `top`) from the point straight ahead. */
 export interface Picture {
@@ -18,26 +27,44 @@ export interface Picture {
 
 export const emptyFrame = () => Buffer.alloc(FRAME.width * FRAME.height * 4);
 
-/** How far right of north a bearing lies, from minus to plus half the frame. */
-export const xOf = (bearing: number) => (((((bearing + 180) % 360) + 360) % 360) / 360 - 0.5) * FRAME.width;
-/** The frame's row for something `y` below eye level. */
-export const rowOf = (y: number) => FRAME.height / 2 + Math.atan(y / RADIUS) * RADIUS;
+/** Drawing units to the right of north, within half of `CIRCUMFERENCE` either way. */
+export const getStripX = (bearing: number) => (((((bearing + 180) % 360) + 360) % 360) / 360 - 0.5) * CIRCUMFERENCE;
+
+/** The frame's pixel coordinates for a point at `bearing`, `y` drawing units below eye level. */
+export const projectToFrame = (bearing: number, y: number) => ({
+  column: FRAME.width / 2 + getStripX(bearing) * PIXELS_PER_UNIT,
+  row: FRAME.height / 2 + Math.atan((y * PIXELS_PER_UNIT) / RADIUS) * RADIUS,
+});
+
+/** From 0 to 1. `column` wraps at the seam. */
+export function getOpacity(frame: Buffer, column: number, row: number): number {
+  const pixelIndex = Math.floor(row) * FRAME.width + (Math.floor(column + FRAME.width) % FRAME.width);
+  return (frame[pixelIndex * 4 + 3] ?? 0) / 255;
+}
 
 const turnAt = (column: number) => (column + 0.5 - FRAME.width / 2) / RADIUS;
 const DROP_AT_ROW = times(FRAME.height, (row) => Math.tan((row + 0.5 - FRAME.height / 2) / RADIUS));
 
-export async function rasterise(
+/** Renders a rectangle of `sheet`, given in drawing units, at the frame's scale. */
+export async function rasteriseSheet(
   sheet: Sheet,
   left: number,
   top: number,
   width: number,
   height: number,
 ): Promise<Picture> {
-  const pixels = await sharp(Buffer.from(sheet.toSvg(left, top, width, height)))
+  const svg = Buffer.from(sheet.toSvg(left, top, width, height));
+  const { data, info } = await sharp(svg, { density: SVG_DPI * PIXELS_PER_UNIT })
     .ensureAlpha()
     .raw()
-    .toBuffer();
-  return { pixels, left, top, width, height };
+    .toBuffer({ resolveWithObject: true });
+  return {
+    pixels: data,
+    left: left * PIXELS_PER_UNIT,
+    top: top * PIXELS_PER_UNIT,
+    width: info.width,
+    height: info.height,
+  };
 }
 
 /** Lays the picture's colour at (x, y), interpolated between its pixels, over one pixel of the frame. */

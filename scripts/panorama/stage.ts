@@ -7,19 +7,19 @@ import type { Around } from '../art/scene';
 import { times } from '../art/shapes';
 import type { Bilingual } from '../formats/common';
 import type { Mover } from './movers';
-import { FRAME, xOf } from './sphere';
+import { CIRCUMFERENCE, getStripX } from './sphere';
 import type { View } from './view';
 
 /** The band that is drawn round the viewer. x = 0 is north and y = 0 is eye level. */
-export const STRIP = { left: -FRAME.width / 2, top: -640, width: FRAME.width, height: 1100 };
+export const STRIP = { left: -CIRCUMFERENCE / 2, top: -640, width: CIRCUMFERENCE, height: 1100 };
 /** No motif reaches further than this from where it stands. */
 const WIDEST_REACH = 330;
 
 /** Places a stamp at a bearing, and again beyond the strip's far end if it may cross the seam. */
 export function place(stamp: Stamp, bearing: number, y: number, scale?: Parameters<Stamp>[2]) {
-  const x = xOf(bearing);
+  const x = getStripX(bearing);
   stamp(x, y, scale);
-  if (Math.abs(x) > FRAME.width / 2 - WIDEST_REACH) stamp(x - Math.sign(x) * FRAME.width, y, scale);
+  if (Math.abs(x) > CIRCUMFERENCE / 2 - WIDEST_REACH) stamp(x - Math.sign(x) * CIRCUMFERENCE, y, scale);
 }
 
 /** Paints all the way round, between two heights. */
@@ -45,6 +45,7 @@ export function createStage(view: View) {
     random,
     colour: view.around.colour,
     horizon: view.horizon,
+    signposts: view.signposts,
     landmark: toProp(view.around.landmark),
     props: view.around.motifs.map(toProp),
     /** The names of the props that found a place. */

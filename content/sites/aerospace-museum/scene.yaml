@@ -14,5 +14,5 @@ cover:
 around:
   setting: gallery
   colour: navy
-  landmark: rocket
+  landmark: parkedRocket
   motifs: [propellerPlane, planet, airliner, [propellerPlane, silver]]

@@ -14,4 +14,4 @@ around:
   setting: open
   colour: moss
   landmark: vesselHall
-  motifs: [cedar, camelliaTree, [tree, pine]]
+  motifs: [cedar, camelliaTree, [tree, pine], [canola, white], [bush, pine]]

@@ -15,4 +15,4 @@ around:
   setting: open
   colour: grass
   landmark: haenyeo
-  motifs: [[cottage, blue], rocks, palm, fishingBoat]
+  motifs: [[cottage, blue], rocks, crinum, palm, fishingBoat]

@@ -15,4 +15,4 @@ around:
   setting: open
   colour: cream
   landmark: scholarsHouse
-  motifs: [pine, [cedar, forest], thatchedHouse, stoneWall]
+  motifs: [pine, [cedar, forest], thatchedHouse, stoneWall, [reeds, straw], jar]

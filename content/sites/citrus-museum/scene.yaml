@@ -15,4 +15,4 @@ around:
   setting: open
   colour: grass
   landmark: hallabong
-  motifs: [tangerineTree, crate, stoneWall]
+  motifs: [tangerineTree, crate, bush, stoneWall]

@@ -16,4 +16,4 @@ around:
   setting: forest
   colour: grass
   landmark: deer
-  motifs: [bamboo, [tree, pink], fern]
+  motifs: [bamboo, [tree, pink], [fern, leaf]]

@@ -17,5 +17,5 @@ cover:
 around:
   setting: open
   colour: grass
-  landmark: rocks
+  landmark: cottage
   motifs: [canola, rocks, pine, kayak, seaRocks]

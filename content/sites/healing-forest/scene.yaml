@@ -17,5 +17,5 @@ cover:
 around:
   setting: forest
   colour: moss
-  landmark: lounger
-  motifs: [trunk, fern, mushrooms]
+  landmark: family
+  motifs: [trunk, fern, mushrooms, lounger]

@@ -14,4 +14,4 @@ around:
   setting: open
   colour: gold
   landmark: sandcastle
-  motifs: [[parasol, blue], swimRing, pine, sailboat]
+  motifs: [[parasol, blue], swimRing, reeds, pine, sailboat]

@@ -15,5 +15,5 @@ cover:
 around:
   setting: open
   colour: grass
-  landmark: hareubang
-  motifs: [palm, pricklyPear, tangerineTree, [bush, rose]]
+  landmark: lavaCave
+  motifs: [palm, pricklyPear, tangerineTree, [bush, rose], hareubang]

@@ -15,4 +15,4 @@ around:
   setting: open
   colour: grass
   landmark: giantPencil
-  motifs: [palm, crab, sculpture, seaRocks]
+  motifs: [palm, crab, sculpture, [canola, white], reeds, seaRocks]

@@ -18,4 +18,4 @@ around:
   setting: open
   colour: straw
   landmark: thatchedHouse
-  motifs: [thatchedHouse, stoneWall, jar, tangerineTree]
+  motifs: [thatchedHouse, stoneWall, jar, bush, tangerineTree]

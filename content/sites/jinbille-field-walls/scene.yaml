@@ -17,4 +17,4 @@ around:
   setting: open
   colour: lime
   landmark: stoneWall
-  motifs: [stoneWall, turbine, canola, barley]
+  motifs: [stoneWall, stoneWall, stoneWall, turbine, canola, [barley, grass]]

@@ -16,4 +16,4 @@ around:
   setting: open
   colour: grass
   landmark: church
-  motifs: [palm, pine, stoneWall, woodenShip]
+  motifs: [palm, pine, stoneWall, [canola, white], bush, woodenShip]

@@ -17,4 +17,4 @@ around:
   setting: open
   colour: grass
   landmark: easel
-  motifs: [thatchedHouse, tree, [stall, teal], stoneWall]
+  motifs: [thatchedHouse, tree, [stall, teal], stoneWall, [canola, coral], jar]

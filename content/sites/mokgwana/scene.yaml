@@ -16,4 +16,4 @@ around:
   setting: open
   colour: grass
   landmark: pavilion
-  motifs: [pavilion, tangerineTree, hareubang, pine]
+  motifs: [pavilion, tangerineTree, hareubang, pine, bush]

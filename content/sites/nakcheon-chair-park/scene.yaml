@@ -17,4 +17,4 @@ around:
   setting: open
   colour: grass
   landmark: giantChair
-  motifs: [[chair, red], [chair, blue], [chair, yellow], tree]
+  motifs: [[chair, red], [chair, blue], [chair, yellow], tree, barley]

@@ -18,4 +18,4 @@ around:
   setting: open
   colour: sand
   landmark: ribbonPost
-  motifs: [palm, [cottage, blue], stoneWall, seaRocks]
+  motifs: [palm, [cottage, blue], stoneWall, pricklyPear, seaRocks]

@@ -17,4 +17,4 @@ around:
   setting: open
   colour: grass
   landmark: ribbonPost
-  motifs: [[cottage, blue], tangerineTree, stoneWall, fishingBoat]
+  motifs: [[cottage, blue], tangerineTree, stoneWall, canola, bush, fishingBoat]

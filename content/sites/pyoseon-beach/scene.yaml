@@ -15,5 +15,5 @@ cover:
 around:
   setting: open
   colour: sand
-  landmark: family
-  motifs: [[parasol, blue], sandcastle, palm, crab]
+  landmark: crab
+  motifs: [[parasol, blue], sandcastle, palm, family, reeds]

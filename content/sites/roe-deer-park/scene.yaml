@@ -15,4 +15,4 @@ around:
   setting: open
   colour: grass
   landmark: deer
-  motifs: [deer, cedar, tree, fern]
+  motifs: [deer, cedar, tree, [fern, leaf], [canola, white]]

@@ -14,4 +14,4 @@ around:
   setting: forest
   colour: grass
   landmark: threeHollows
-  motifs: [[ancientTree, pine], pine, hareubang]
+  motifs: [[ancientTree, pine], pine, hareubang, [fern, leaf]]

@@ -16,4 +16,4 @@ around:
   setting: open
   colour: grass
   landmark: muralHouse
-  motifs: [[muralHouse, mint], cottage, camelliaTree, stoneWall]
+  motifs: [[muralHouse, mint], cottage, camelliaTree, stoneWall, [canola, white], bush]

@@ -16,5 +16,5 @@ cover:
 around:
   setting: open
   colour: grass
-  landmark: turbine
-  motifs: [turbine, rocks, reeds, springPool, lighthouse, seaRocks]
+  landmark: lighthouse
+  motifs: [turbine, rocks, reeds, springPool, seaRocks]

@@ -18,4 +18,4 @@ around:
   setting: open
   colour: grass
   landmark: bonsai
-  motifs: [[bonsai, pine], [bonsai, red], stoneWall, pine]
+  motifs: [[bonsai, pine], [bonsai, red], stoneWall, bush, [rocks, stone], pine]

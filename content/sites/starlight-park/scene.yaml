@@ -14,4 +14,4 @@ around:
   setting: open
   colour: leaf
   landmark: observatory
-  motifs: [cedar, family, tree]
+  motifs: [cedar, family, tree, silverGrass]

@@ -16,4 +16,4 @@ around:
   setting: open
   colour: grass
   landmark: camelliaTree
-  motifs: [camelliaTree, stoneWall, [camelliaTree, rose], tangerineTree]
+  motifs: [camelliaTree, stoneWall, [camelliaTree, rose], tangerineTree, [bush, pine], [canola, white]]

@@ -17,4 +17,4 @@ around:
   setting: open
   colour: leaf
   landmark: ancientTree
-  motifs: [pine, tree, reeds, egret]
+  motifs: [pine, tree, [reeds, straw], rocks, egret]

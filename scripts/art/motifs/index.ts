@@ -7,6 +7,7 @@ import * as fields from './fields';
 import * as land from './land';
 import * as landmarks from './landmarks';
 import * as market from './market';
+import * as peninsula from './peninsula';
 import * as people from './people';
 import * as plants from './plants';
 import * as produce from './produce';
@@ -29,6 +30,7 @@ export const MOTIFS = {
   ...land,
   ...landmarks,
   ...market,
+  ...peninsula,
   ...people,
   ...plants,
   ...produce,

@@ -1,6 +1,6 @@
 import { mix, shade, tint } from '../paints';
 import { bright, type Motif, rightOf } from '../pen';
-import { ellipse, pebble, polar, repeat, scatter, times, wavy } from '../shapes';
+import { ellipse, pebble, polar, puff, repeat, scatter, times, wavy } from '../shapes';
 
 export const rocks: Motif = ({ solid, fill, dots, random }, colour = 'basalt') => {
   solid(
@@ -172,6 +172,28 @@ export const stalagmites: Motif = ({ solid }, colour = 'plum') =>
     colour,
     'M2-260L10 0H52V-260ZM-76-150L-70 0H-44V-150ZM78-120L82 0H140V-120Z',
   );
+
+/** Formations fill the foot of the opening, so that it shows no way in. */
+export const lavaCave: Motif = (pen, colour = 'slate') => {
+  const { solid, fill, fade, clip, glow, at, soft, random } = pen;
+  solid('M-300 0L-272-150-206-270-90-340 60-346 190-286 268-160 304 0Z', colour, 'M60-350L150-200 170 0H310V-350Z');
+  for (const [x, y, radius] of [
+    [-190, -272, 70],
+    [150, -304, 74],
+    [-40, -340, 120],
+  ] as const) {
+    fill(puff(random, [x, y], radius, 34), 'pine');
+    fill(puff(random, [x - 10, y - 10], radius * 0.8, 24), 'leaf');
+  }
+  const opening = 'M-186 0L-170-130-104-226 4-256 110-220 172-124 186 0Z';
+  fill(opening, fade('ink', 'plum', 'wine'));
+  clip(opening, () => {
+    glow(0, -70, 170, 'coral', 0.9);
+    at(0, -262, [1.25, -0.5], () => stalagmites(pen, 'violet'));
+    for (const x of [-96, 100]) at(x, 0, 0.6, () => stalagmites(pen, 'violet'));
+  });
+  times(9, (index) => soft(pebble(random, [index * 62 - 248, -10], 40, random(20, 32)), 'basalt', 4));
+};
 
 /** The three hollows of Samseonghyeol inside their ring of stone posts. */
 export const threeHollows: Motif = ({ oval, line, fade }) => {

@@ -1,26 +1,7 @@
-import { type Colour, mix, shade, sunlit, tint } from '../paints';
+import { type Colour, mix, shade, tint } from '../paints';
 import { type Motif, type Pen, rightOf } from '../pen';
-import { blade, frond, type Point, polar, polygon, puff, repeat, scatter, times, xy } from '../shapes';
-
-/** A mass of leaves in three tones. */
-function crown({ fill, random }: Pen, [x, y]: Point, rx: number, ry: number, colour: Colour) {
-  fill(puff(random, [x, y], rx, ry, 14), shade(colour, 0.26));
-  fill(puff(random, [x - rx * 0.1, y - ry * 0.2], rx * 0.84, ry * 0.74, 13), colour);
-  fill(puff(random, [x - rx * 0.28, y - ry * 0.46], rx * 0.48, ry * 0.38, 9), sunlit(colour, 0.2));
-  fill(
-    scatter(random, 9, [x, y], rx * 0.8, ry * 0.7)
-      .map((point) => blade(point, random(20, 70), rx * 0.11, rx * 0.05))
-      .join(''),
-    sunlit(colour, 0.4),
-  );
-}
-
-type Clump = readonly [x: number, y: number, size: number];
-
-function crowns(pen: Pen, clumps: Clump[], depth: number, colour: Colour) {
-  const clump = pen.stamp(() => crown(pen, [0, 0], 100, depth, colour));
-  for (const [x, y, size] of clumps) clump(x, y, size, pen.random(-7, 7));
-}
+import { blade, frond, type Point, polar, puff, repeat, scatter, times, xy } from '../shapes';
+import { type Clump, crown, crowns } from './foliage';
 
 export const bush: Motif = (pen, colour = 'leaf') => crown(pen, [0, -52], 110, 64, colour);
 
@@ -271,64 +252,3 @@ export const camelliaTree: Motif = (pen, colour = 'red') => {
 };
 
 export const tangerineTree: Motif = (pen) => ladenTree(pen, 'orange', 'gold');
-
-const PENINSULA: Point[] = [
-  [128, -290],
-  [150, -258],
-  [108, -214],
-  [104, -168],
-  [52, -130],
-  [10, -100],
-  [14, -66],
-  [58, -22],
-  [98, 44],
-  [116, 104],
-  [114, 150],
-  [124, 158],
-  [102, 212],
-  [56, 226],
-  [10, 238],
-  [-26, 258],
-  [-62, 262],
-  [-68, 220],
-  [-42, 164],
-  [-52, 122],
-  [-72, 90],
-  [-36, 76],
-  [-46, 30],
-  [-84, 16],
-  [-112, 24],
-  [-140, -6],
-  [-108, -50],
-  [-100, -90],
-  [-150, -118],
-  [-100, -160],
-  [-56, -182],
-  [-26, -222],
-  [26, -204],
-  [30, -240],
-  [84, -250],
-  [106, -286],
-];
-
-/** Trees whose gap has the shape of the Korean peninsula. It covers a whole picture but for that gap. */
-export const peninsulaGap: Motif = (pen, colour = 'pine') => {
-  const { fill, random } = pen;
-  const dark = shade(colour, 0.55);
-  fill(`M-800-600V600H800V-600Z${polygon(PENINSULA)}`, dark);
-  fill(PENINSULA.map((point) => repeat(3, () => blade(point, random(0, 360), 17, 8))).join(''), dark);
-  const arch = (count: number, rx: number, size: number) =>
-    times(count, (n): Clump => [
-      polar((n * 360) / count, rx)[0] + random(-16, 16),
-      polar((n * 360) / count, 400)[1],
-      size * random(0.9, 1.1),
-    ]);
-  crowns(pen, arch(18, 300, 1), 72, shade(colour, 0.25));
-  crowns(pen, arch(18, 440, 1.2), 72, colour);
-  crowns(
-    pen,
-    arch(18, 610, 1.4).filter(([x]) => Math.abs(x) > 300),
-    72,
-    mix(colour, 'grass', 0.5),
-  );
-};

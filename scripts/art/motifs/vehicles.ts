@@ -154,6 +154,9 @@ export const rocket: Motif = ({ fill, solid, dot, both, fade, clip }) => {
   dot(0, -262, 26, 'aqua');
 };
 
+/** The rocket without its flame, standing on its fins. */
+export const parkedRocket: Motif = (pen) => pen.clip('M-130-460H130V0H60V-40H-60V0H-130Z', () => rocket(pen));
+
 export const propellerPlane: Motif = ({ fill, solid, line, oval }, colour = 'yellow') => {
   fill('M-130-10L-160-70H-128L-90-16Z', 'red');
   fill('M0-26Q30-66 70-26Z', 'sky');

@@ -18,6 +18,10 @@ const ofKind = ({ props }: Stage, ...kinds: PropKind[]) => props.filter(({ kind 
 const clearance = ({ horizon }: Stage, bearing: number) =>
   Math.min(180, ...(horizon?.sights ?? []).map((sight) => degreesApart(sight.bearing, bearing)));
 
+/** A house right behind a facility's sign could be taken for that facility. */
+const isClearOfSigns = ({ signposts }: Stage, bearing: number) =>
+  signposts.every((signpost) => degreesApart(signpost.bearing, bearing) > 14);
+
 function stand(stage: Stage, prop: Prop, bearing: number, y: number, nearness: number, haze = 0) {
   const pen = stage.scenery.pen(prop.motif, { haze, lit: prop === stage.landmark });
   const scale = Number((prop.size * nearness).toFixed(2));
@@ -57,7 +61,8 @@ function plantForeground(stage: Stage, subject: number) {
   const { ring, random, landmark } = stage;
   const shore = waterline(stage.horizon);
   const beside = (bearing: number) => degreesApart(bearing, subject) > 24;
-  deal(ring(13).filter(beside), ofKind(stage, 'low'), (prop, bearing) =>
+  // Walls stay in the distance: close up, they would look like barriers round the viewer.
+  deal(ring(13).filter(beside), ofKind(stage, 'low', 'wall'), (prop, bearing) =>
     standClump(stage, prop, bearing, Math.max(shore(bearing) + 22, random(64, 78)), random(0.24, 0.32)),
   );
   deal(ring(6).filter(beside), ofKind(stage, 'figure'), (prop, bearing) =>
@@ -110,7 +115,10 @@ export const open: Setting = {
     );
     const spots = ring(13).filter(
       (bearing, n) =>
-        (shore(bearing) < 16 || n % 3 === 0) && clearance(stage, bearing) > 17 && degreesApart(bearing, subject) > 30,
+        (shore(bearing) < 16 || n % 3 === 0) &&
+        clearance(stage, bearing) > 17 &&
+        degreesApart(bearing, subject) > 30 &&
+        isClearOfSigns(stage, bearing),
     );
     deal(spots, ofKind(stage, 'tall'), (prop, bearing) =>
       stand(stage, prop, bearing, Math.max(shore(bearing) + 14, random(46, 58)), random(0.62, 0.85)),
