@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { join, relative, resolve } from 'node:path';
 import { inventProject } from '../../support/content-folder';
 import { typescript } from '../server/harness';
 
@@ -14,7 +14,9 @@ export function curatorProject(sites: number) {
   return {
     ...project,
     run(...args: string[]) {
-      const options = { cwd: project.root, env: { PATH: process.env.PATH }, encoding: 'utf8' } as const;
+      // tsx looks for the JSX settings in the working directory, which has no tsconfig.json here.
+      const env = { PATH: process.env.PATH, TSX_TSCONFIG_PATH: resolve('tsconfig.json') };
+      const options = { cwd: project.root, env, encoding: 'utf8' } as const;
       const { status, stdout, stderr } = spawnSync(
         process.execPath,
         [...typescript('scripts/index.ts'), ...args],
