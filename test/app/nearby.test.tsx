@@ -48,6 +48,11 @@ describe('the Nearby list', () => {
     expect(getRowLabels()).toEqual(['Accessible toilet, about 100 m, Exact spot unknown, Lobby']);
   });
 
+  test("shows a toilet's access restriction in its row", async () => {
+    await renderList([createFacility('Harbour', 80, 90, { note: 'In the men’s only.' })]);
+    expect(screen.getByRole('button', { name: /Harbour, In the men’s only/ })).toHaveTextContent(/men’s only/);
+  });
+
   test('groups by kind, toilets first', async () => {
     const facilities = [createFacility('Bays', 20, 0, { kind: 'parking' }), createFacility('Harbour', 500)];
     await renderList(facilities, {}, { sites: [createSite('cape', 300)] });
@@ -138,6 +143,14 @@ describe('Nearest toilet', () => {
   ])('%s', async (_, overrides, expectedCount) => {
     await openSheet(overrides);
     expect(screen.queryAllByText(SEOGWIPO_NOTICE)).toHaveLength(expectedCount);
+  });
+
+  test('draws a chosen result on the map at every zoom level', async () => {
+    await openSheet();
+    await pressControl(/Harbour$/);
+    const source = screen.UNSAFE_getAllByType('ShapeSource').find(({ props }) => props.id === 'selected-facility');
+    expect(source.props.shape.features).toMatchObject([{ properties: { id: 'Harbour' } }]);
+    expect(source.children.filter(({ props }) => props.minZoomLevel > 0)).toEqual([]);
   });
 
   test('asks for the location first when it was never granted', async () => {

@@ -1,6 +1,7 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useCramped } from '@/hooks/use-cramped';
 import { usePoiText } from '@/hooks/use-poi-text';
 import { findOffscreenTarget } from '@/lib/label-layout';
 import { getPoiKey, hasExactBearing, type LocatedPoi } from '@/lib/nearby';
@@ -20,6 +21,8 @@ type Props = { targets: LocatedPoi[]; halfViewDeg: number; height: number };
 /** Shows the nearest off-screen target at each edge. Every hint is mounted, and the pose only toggles visibility. */
 export function EdgeHints({ targets, halfViewDeg, height }: Props) {
   const { formatPoiDistance } = usePoiText();
+  // With large text, two hints with distances are wider than the screen.
+  const showDistance = !useCramped();
   const candidates = targets.filter(hasExactBearing);
   return (
     <YStack aria-hidden height={height} pointerEvents="none">
@@ -46,9 +49,11 @@ export function EdgeHints({ targets, halfViewDeg, height }: Props) {
             >
               <Icon shape={chevron} size={18} />
               <PoiIcon poi={target.poi} small />
-              <Text variant="caption" strong marginHorizontal={4}>
-                {formatPoiDistance(target)}
-              </Text>
+              {showDistance && (
+                <Text variant="caption" strong marginHorizontal={4}>
+                  {formatPoiDistance(target)}
+                </Text>
+              )}
             </XStack>
           </PoseView>
         )),

@@ -1,7 +1,9 @@
 import { YStack } from '@tamagui/stacks';
+import { usePathname } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useOpenStatus } from '@/hooks/use-open-status';
 import { joinParts, useClosureText, usePoiText } from '@/hooks/use-poi-text';
 import { useShowOnMap } from '@/hooks/use-show-on-map';
@@ -41,6 +43,7 @@ export function FacilityDetails({ facility, onNavigate }: { facility: Facility; 
   const guide = useGuide();
   const { formatPoiDistance } = usePoiText();
   const showOnMap = useShowOnMap();
+  const isOnMap = usePathname() === '/';
   const showNotice = useNotice((state) => state.show);
   const distance = usePosition(({ here }) => here && formatPoiDistance(locatePoi(here, facility)));
   const site = getParentSite(guide, facility);
@@ -84,7 +87,12 @@ export function FacilityDetails({ facility, onNavigate }: { facility: Facility; 
         <DuplicateRecord key={duplicate.id} facility={duplicate} />
       ))}
       <Wrap>
-        <Button kind="tinted" icon={MapIcon} label={t('common.showOnMap')} onPress={handleShowOnMap} />
+        <Button
+          kind="tinted"
+          icon={isOnMap ? ZoomIn : MapIcon}
+          label={t(isOnMap ? 'facility.zoomTo' : 'common.showOnMap')}
+          onPress={handleShowOnMap}
+        />
         {!facility.approximate && (
           <Button
             kind="tinted"

@@ -1,6 +1,7 @@
 import { YStack } from '@tamagui/stacks';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { useShortScreen } from '@/hooks/use-cramped';
 import { useLook } from '@/hooks/use-look';
 import { useText } from '@/hooks/use-text';
 import { getPointsPerDegree, layOutLabels, type Size } from '@/lib/label-layout';
@@ -63,6 +64,7 @@ export function LabelOverlay({ targets, onSelect, onShowList }: Props) {
   const { t } = useText();
   const { textScale, reduceMotion } = useLook();
   const windowSize = useWindowDimensions();
+  const shortScreen = useShortScreen();
   const [overlaySize, setOverlaySize] = useState<Size>(windowSize);
   const [labelSizes, setLabelSizes] = useState<Record<string, Size>>({});
 
@@ -72,8 +74,9 @@ export function LabelOverlay({ targets, onSelect, onShowList }: Props) {
   const overflowWidth = OVERFLOW_BUTTON_WIDTH * scale;
   // Text is about a third of a control's height, and the padding does not scale.
   const rowHeight = (CONTROL_ROW_HEIGHT * (2 + scale)) / 3;
-  // Two rows are reserved below the labels: overflow buttons, then edge hints.
-  const maxHeight = Math.max(0, overlaySize.height - 2 * rowHeight);
+  // Overflow buttons and edge hints each have a row below the labels, or share one in landscape.
+  const rowCount = shortScreen ? 1 : 2;
+  const maxHeight = Math.max(0, overlaySize.height - rowCount * rowHeight);
   const { positioned, overflows, contentHeight } = layOutLabels(
     targets.map((target) => ({ ...target, ...(labelSizes[getPoiKey(target.poi)] ?? DEFAULT_LABEL_SIZE) })),
     { pointsPerDegree, maxHeight, overflowWidth },

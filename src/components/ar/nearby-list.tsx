@@ -1,5 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useCompassUpdates } from '@/hooks/use-compass-updates';
 import { useInView } from '@/hooks/use-in-view';
 import { joinParts } from '@/hooks/use-poi-text';
@@ -84,15 +84,16 @@ export function NearbyList({ position }: { position: LatLng }) {
       </Wrap>
       {!hasCompass && <NoCompassNotice />}
       <AccuracyWarnings />
-      <CoverageNotice kind="toilet" position={sortOrigin} />
       {GROUPS.map((group) => (
-        <PoiGroup
-          key={group}
-          title={t(`nearby.groups.${group}`)}
-          pois={pois.filter((poi) => (isFacility(poi) ? poi.kind : 'site') === group)}
-          position={position}
-          onSelect={(poi) => (isFacility(poi) ? setSelectedFacility(poi) : openSite(poi.id))}
-        />
+        <Fragment key={group}>
+          <PoiGroup
+            title={t(`nearby.groups.${group}`)}
+            pois={pois.filter((poi) => (isFacility(poi) ? poi.kind : 'site') === group)}
+            position={position}
+            onSelect={(poi) => (isFacility(poi) ? setSelectedFacility(poi) : openSite(poi.id))}
+          />
+          {group === 'toilet' && <CoverageNotice kind="toilet" position={sortOrigin} />}
+        </Fragment>
       ))}
       {selectedFacility && (
         <Sheet title={local(selectedFacility, 'name')} onClose={closeSheet}>

@@ -4,7 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useCramped } from '@/hooks/use-cramped';
 import { joinParts, useClosureText, usePoiText } from '@/hooks/use-poi-text';
 import { useText } from '@/hooks/use-text';
-import { getClockHour, hasReliableBearing, isApproximate, type LocatedPoi } from '@/lib/nearby';
+import { getClockHour, hasReliableBearing, isApproximate, isFacility, type LocatedPoi } from '@/lib/nearby';
 import type { Pose } from '@/lib/pose';
 import { useCompass } from '@/store/use-compass';
 import { Badge } from '../ui/badge';
@@ -17,6 +17,7 @@ import { PoseView } from './pose-view';
 
 /** Quantises the rotation, so that sensor noise causes no view updates. */
 const ARROW_STEP_DEG = 3;
+const ICON_COLUMN_WIDTH = 50;
 
 function DirectionArrow({ bearing }: { bearing: number }) {
   const getTransform = (pose: Pose) => ({
@@ -30,7 +31,7 @@ function DirectionArrow({ bearing }: { bearing: number }) {
 }
 
 export function PoiRow({ target, onPress }: { target: LocatedPoi; onPress(): void }) {
-  const { t } = useText();
+  const { t, local } = useText();
   const { describePoi, formatPoiDistance, formatCompassDirection } = usePoiText();
   const cramped = useCramped();
   const { poi, bearing } = target;
@@ -43,6 +44,8 @@ export function PoiRow({ target, onPress }: { target: LocatedPoi; onPress(): voi
   const direction = hour === null ? formatCompassDirection(bearing) : t('nearby.clock', { hour });
   const closure = useClosureText(poi);
   const approximateText = isApproximate(poi) && t('facility.approximate');
+  // A toilet's note can restrict its access, for example to the men's side.
+  const note = isFacility(poi) && poi.kind === 'toilet' && local(poi, 'note');
 
   const distanceColumn = (
     <YStack alignItems={cramped ? 'flex-start' : 'flex-end'} flexShrink={1} maxWidth={cramped ? undefined : '38%'}>
@@ -75,7 +78,7 @@ export function PoiRow({ target, onPress }: { target: LocatedPoi; onPress(): voi
 
   return (
     <Tap
-      label={joinParts([kind, distance, hasDirection && direction, closure, approximateText, name, siteName])}
+      label={joinParts([kind, distance, hasDirection && direction, closure, approximateText, name, siteName, note])}
       onPress={onPress}
       style={{ gap: 6, paddingVertical: 12 }}
     >
@@ -85,6 +88,11 @@ export function PoiRow({ target, onPress }: { target: LocatedPoi; onPress(): voi
         {distanceColumn}
       </XStack>
       {cramped && detailsColumn}
+      {note ? (
+        <Text variant="small" paddingLeft={cramped ? 0 : ICON_COLUMN_WIDTH}>
+          {note}
+        </Text>
+      ) : null}
     </Tap>
   );
 }

@@ -11,6 +11,7 @@ import { usePageTitle } from '@/hooks/use-page-title';
 import { useText } from '@/hooks/use-text';
 import { boundsAround } from '@/lib/geo';
 import { ISLAND_BOUNDS } from '@/lib/island/on-island';
+import { isFacility, type Poi } from '@/lib/nearby';
 import { useGuide } from '@/store/use-catalogue';
 import { useDock } from '@/store/use-dock';
 import { useFavourites } from '@/store/use-favourites';
@@ -34,6 +35,8 @@ import { useMapSources } from './use-map-sources';
 const MARGIN_M = 250;
 const SEARCH_MARGIN_M = 2500;
 const SEARCH_SETTLE_MS = 500;
+
+const estimateCardHeight = (poi: Poi) => (isFacility(poi) ? 330 : 200);
 
 function useShownSites() {
   const guide = useGuide();
@@ -79,7 +82,7 @@ export function IslandMap() {
 
   const padding = {
     top: Math.min(insets.top + 130, height * 0.25),
-    bottom: Math.min(dockHeight + (selected ? 200 : 32), height * 0.4),
+    bottom: Math.min(dockHeight + (selected ? estimateCardHeight(selected) : 32), height * 0.5),
     left: insets.left + 22,
     right: insets.right + 22,
   };

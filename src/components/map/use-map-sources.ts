@@ -4,17 +4,24 @@ import { useLook } from '@/hooks/use-look';
 import { useText } from '@/hooks/use-text';
 import type { Site } from '@/lib/catalogue';
 import { localized } from '@/lib/localize';
+import { isFacility, type Poi } from '@/lib/nearby';
 import { useGuide } from '@/store/use-catalogue';
 import { useMapFocus, type MapSelection } from '@/store/use-map-focus';
 import { usePosition } from '@/store/use-position';
 import type { MapSource } from './canvas/types';
-import { facilityPins, selectionHalo, siteLabels, sitePins, userDot } from './layers/places';
+import {
+  createSelectedFacilitySource,
+  facilityPins,
+  selectionHalo,
+  siteLabels,
+  sitePins,
+  userDot,
+} from './layers/places';
 import { pointsOf } from './layers/points';
-import type { LatLng } from '@/lib/geo';
 
 const FACILITY_ZOOM = 14;
 
-export function useMapSources(sites: Site[], selected: LatLng | undefined): MapSource[] {
+export function useMapSources(sites: Site[], selected: Poi | undefined): MapSource[] {
   const { t, language } = useText();
   const look = useLook();
   const guide = useGuide();
@@ -37,6 +44,7 @@ export function useMapSources(sites: Site[], selected: LatLng | undefined): MapS
     selectionHalo(selected, look),
     { ...facilities, onPress: select('facility') },
     { ...sitePins(points, look), onPress: select('site'), describe: describeSite },
+    createSelectedFacilitySource(selected && isFacility(selected) ? selected : undefined),
     { ...userDot(here, look), describe: () => t('map.you') },
     siteLabels(points, look),
   ];

@@ -5,6 +5,7 @@ import { useText } from '@/hooks/use-text';
 import type { Site } from '@/lib/catalogue';
 import { formatDistance, nearestFirst } from '@/lib/geo';
 import { useGuide } from '@/store/use-catalogue';
+import { CoverageNotice } from '../ar/coverage-notice';
 import { RowCard, Section } from '../ui/card';
 import { LinkRow, Row } from '../ui/row';
 import { FACILITY_ICONS } from '../ui/symbols';
@@ -37,6 +38,7 @@ export function NearestToilet({ site }: { site: Site }) {
           onPress={() => showOnMap([toilet, site], { selection: { kind: 'facility', id: toilet.id } })}
         />
       </RowCard>
+      <CoverageNotice kind="toilet" position={site} />
     </Section>
   );
 }

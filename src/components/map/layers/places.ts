@@ -88,6 +88,12 @@ export function facilityPins(facilities: readonly Facility[], minzoom = 0): MapS
   };
 }
 
+/** Draws the selected facility at every zoom level, including those at which `facilityPins` hides the others. */
+export function createSelectedFacilitySource(facility: Facility | undefined): MapSource {
+  const { data, layers } = facilityPins(facility ? [facility] : []);
+  return { id: 'selected-facility', data, layers: layers.map((layer) => ({ ...layer, id: `selected-${layer.id}` })) };
+}
+
 function halo(id: string, colour: string, radius: number): MapLayer {
   return { id, type: 'circle', paint: { 'circle-radius': radius, 'circle-color': colour, 'circle-opacity': 0.25 } };
 }
