@@ -54,6 +54,7 @@ export function IslandMap() {
   const cramped = useCramped();
   const short = useShortScreen();
   const dockHeight = useDock((state) => state.height);
+  const hasNotice = useDock((state) => state.noticeHeight > 0);
   const searching = useFilters((state) => state.query !== '');
   const { savedOnly, target, focus } = useMapFocus((state) => state);
   const sites = useShownSites();
@@ -86,7 +87,7 @@ export function IslandMap() {
     left: insets.left + 22,
     right: insets.right + 22,
   };
-  const roomForExtras = !selected || !(cramped || short);
+  const roomForExtras = !(selected || hasNotice) || !(cramped || short);
 
   return (
     <YStack flex={1} backgroundColor="$sea">

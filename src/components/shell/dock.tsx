@@ -22,12 +22,12 @@ export function Dock({ children }: { children?: ReactNode }) {
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   const ready = useCatalogue((state) => state.guide !== null);
-  const measure = useDock((state) => state.measure);
+  const setBarsHeight = useDock((state) => state.setBarsHeight);
   const [height, setHeight] = useState<number>();
 
   useEffect(() => {
-    if (focused && height) measure(height);
-  }, [focused, height, measure]);
+    if (focused && height) setBarsHeight(height);
+  }, [focused, height, setBarsHeight]);
 
   return (
     <View

@@ -1,17 +1,19 @@
 import { XStack } from '@tamagui/stacks';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useText } from '@/hooks/use-text';
 import { useServices } from '@/services/context';
 import { useDock } from '@/store/use-dock';
 import { useNotice } from '@/store/use-notice';
-import { SHADOW } from '@/tamagui.config';
+import { READABLE_WIDTH, SHADOW } from '@/tamagui.config';
 import { Button, IconButton } from '../ui/button';
-import { Column, Wrap } from '../ui/card';
+import { Wrap } from '../ui/card';
 import { Text } from '../ui/text';
 
 const READING_TIME_MS = 8000;
+const GAP_ABOVE_BARS = 8;
 
 function useMessage() {
   const { t } = useText();
@@ -24,10 +26,14 @@ function NoticeBar() {
   const { notice, message } = useMessage();
   const dismiss = useNotice((state) => state.dismiss);
   const answer = useNotice((state) => state.answer);
+  const setNoticeHeight = useDock((state) => state.setNoticeHeight);
   // The library keeps a hidden toast in the tree, where a keyboard could still reach its buttons.
   if (!notice) return null;
   return (
-    <Column paddingHorizontal={12}>
+    <View
+      style={{ width: '100%', maxWidth: READABLE_WIDTH, paddingHorizontal: 12 }}
+      onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height + GAP_ABOVE_BARS)}
+    >
       <XStack
         alignItems="center"
         padding={4}
@@ -46,7 +52,7 @@ function NoticeBar() {
         </Wrap>
         <IconButton icon={X} tone="onInverse" label={t('common.dismiss')} onPress={dismiss} />
       </XStack>
-    </Column>
+    </View>
   );
 }
 
@@ -56,12 +62,17 @@ export function NoticeToast() {
   const { announce } = useServices();
   const { notice, message } = useMessage();
   const dismiss = useNotice((state) => state.dismiss);
-  const dockHeight = useDock((state) => state.height);
+  const barsHeight = useDock((state) => state.barsHeight);
+  const setNoticeHeight = useDock((state) => state.setNoticeHeight);
 
   useEffect(() => {
-    if (notice) Toast.show({ bottomOffset: dockHeight + 8 });
-    else Toast.hide();
-  }, [notice, dockHeight]);
+    if (notice) {
+      Toast.show({ bottomOffset: barsHeight + GAP_ABOVE_BARS });
+    } else {
+      Toast.hide();
+      setNoticeHeight(0);
+    }
+  }, [notice, barsHeight, setNoticeHeight]);
 
   useEffect(() => {
     if (!notice || !message) return;
