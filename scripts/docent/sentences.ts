@@ -45,6 +45,7 @@ export const HAZARD_NOUNS: Record<Hazard, Bilingual> = {
   narrow: { en: 'narrow places', ko: '좁은 길' },
   traffic: { en: 'traffic', ko: '차량' },
   boat: { en: 'ferry boarding', ko: '여객선 승하선' },
+  restricted: { en: 'areas closed to wheels', ko: '출입 제한 구역' },
 };
 
 export const PART_ONLY = {

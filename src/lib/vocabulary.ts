@@ -6,7 +6,17 @@ export const TRAVELLER_TYPES = ['wheelchair', 'visual', 'hearing', 'senior', 'st
 export const FEATURES = ['toilet', 'parking', 'rampOrLift', 'rentalWheelchair', 'brailleOrAudio', 'restArea'] as const;
 export const FEATURE_VALUES = ['yes', 'partial', 'no'] as const;
 export const FACILITY_KINDS = ['toilet', 'parking', 'lift', 'rest', 'info', 'charger'] as const;
-export const MAIN_OBSTACLES = ['stairs', 'steep', 'sand', 'surface', 'lip', 'narrow', 'traffic', 'boat'] as const;
+export const MAIN_OBSTACLES = [
+  'stairs',
+  'steep',
+  'sand',
+  'surface',
+  'lip',
+  'narrow',
+  'traffic',
+  'boat',
+  'restricted',
+] as const;
 export const ROUTE_OBSTACLES = ['steps', 'lip', 'narrow', 'crossSlope', 'rough', 'traffic'] as const;
 export const SURFACES = [
   'asphalt',

@@ -21,7 +21,7 @@ stepFree:
     ko: 매표소까지 경사로가 이어지고 실내 관람로는 평평합니다. 전시 공간이 어둡고 거울 벽이 있으니 천천히 이동해야 합니다.
   sources: [survey-early, kto-access-2022]
 obstacle:
-  kind: surface
+  kind: restricted
   avoidable: true
   note:
     en: Wheelchairs and pushchairs may not enter the Star room, which has a mirrored floor.

@@ -36,6 +36,7 @@ const HAZARD_SHAPES: Record<Hazard, string> = {
   narrow: lucide.FoldHorizontal,
   traffic: lucide.CarFront,
   boat: lucide.Ship,
+  restricted: lucide.Ban,
 };
 
 export const FeaturesSlide = ({ statuses }: SlideOf<'features'>) => (
