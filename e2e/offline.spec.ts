@@ -4,24 +4,13 @@ import { writeServiceWorker } from '../tools/installable';
 import { button, tab } from './support/app';
 import { exposeAudioElement } from './support/audio';
 import { expect, test } from './support/fixtures';
+import { goOffline, waitForServiceWorker } from './support/offline';
 import { BUILD_DIR } from './support/prepare';
 
 test.use({ serviceWorkers: 'allow' });
 
-/** The worker takes control only after it has cached the whole release. */
-const waitForServiceWorker = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
-
 const getReleaseCacheNames = (page) =>
   page.evaluate(async () => (await caches.keys()).filter((name) => name.startsWith('jeongnang-app')));
-
-/** Also empties the HTTP cache, so that only what the app itself has stored can answer a request. */
-async function goOffline(page, backend) {
-  await waitForServiceWorker(page);
-  await backend.stop();
-  await page.context().setOffline(true);
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Network.clearBrowserCache');
-}
 
 async function expectImageLoaded(image) {
   await expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);

@@ -3,14 +3,7 @@ import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { fakeStorage } from '../support/fake-services';
 import { disconnectBackend, getLastSound, pressButton, startPlayback } from '../support/narration-fixture';
 import { settle } from '../support/render-app';
-import {
-  CAPTIONS,
-  DESCRIPTION,
-  docentDriver,
-  panoramaDriver,
-  renderMediaTab,
-  startVideo,
-} from '../support/video-fixture';
+import { CAPTIONS, docentDriver, panoramaDriver, renderMediaTab, startVideo } from '../support/video-fixture';
 
 describe('the video cards', () => {
   test('label illustrated videos as such', async () => {
@@ -34,7 +27,7 @@ describe('the video cards', () => {
     const { api, loadPanoramaPage } = await renderMediaTab();
     await pressButton('Read a description');
     await pressButton('Read the video as text');
-    expect(screen.getByText(DESCRIPTION)).toBeTruthy();
+    expect(screen.getByText('North: the sea at 1.5 km.')).toBeTruthy();
     expect(screen.getByText(CAPTIONS.en.join(' '))).toBeTruthy();
     expect(api.signedUrl).not.toHaveBeenCalled();
     expect(loadPanoramaPage).not.toHaveBeenCalled();
@@ -173,7 +166,7 @@ describe('the 360° player', () => {
     await pressButton(panoramaDriver.label);
     for (const event of [null, 'loaded', { type: 'unknown' }, { type: 'status' }])
       await panoramaDriver.emitEvent(event);
-    expect(screen.getByLabelText('Loading the video…')).toBeTruthy();
+    expect(screen.getByLabelText('Video position')).toBeDisabled();
   });
 
   test('reloads when the system terminates the WebView process', async () => {

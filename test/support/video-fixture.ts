@@ -11,7 +11,6 @@ export const CAPTIONS = {
   en: ['This is Lantern Cape.', 'It has a rest area.'],
   ko: ['등불곶입니다.', '쉼터가 있습니다.'],
 };
-export const DESCRIPTION = 'North: the sea. South: a lantern.';
 export const URL_LIFETIME_MS = 60_000;
 
 /** Opens the Media tab of Lantern Cape, whose videos are illustrated unless `siteFields` overrides that. */
@@ -23,7 +22,7 @@ export async function renderMediaTab({ siteFields = {}, media = {}, ...serviceOv
 
   const catalogue = fixtureCatalogue({ media });
   Object.assign(catalogue.sites[0], {
-    video360: { illustrated: true, description: DESCRIPTION },
+    video360: { illustrated: true, description: 'North: the sea at 1.5 km. South: a lantern.' },
     docentVideo: { illustrated: true, captions },
     ...siteFields,
   });

@@ -1,5 +1,5 @@
 import { useVideoPlayer, VideoView, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import type { LoadRequest, MediaControls } from '@/store/video-playback';
 
@@ -42,10 +42,19 @@ function connectPlayer(player: VideoPlayer, request: LoadRequest) {
 
 export function DocentVideo({ request }: { request: LoadRequest }) {
   const player = useVideoPlayer(request.url);
+  const viewRef = useRef<VideoView>(null);
+
   // A layout effect is cleaned up before `useVideoPlayer` releases the player.
   useLayoutEffect(() => connectPlayer(player, request), [player, request]);
+
+  useLayoutEffect(() => {
+    // Without an explicit `load()`, Safari on iOS may fetch only the metadata and never become `readyToPlay`.
+    if (Platform.OS === 'web') viewRef.current?.nativeRef.current?.load();
+  }, []);
+
   return (
     <VideoView
+      ref={viewRef}
       player={player}
       playsInline
       nativeControls={false}

@@ -13,6 +13,7 @@ import { Badge } from '../ui/badge';
 import { RowCard, Section } from '../ui/card';
 import { SwitchRow } from '../ui/row';
 import { Text } from '../ui/text';
+import { PanoramaDescription } from './panorama-description';
 import { PanoramaFrame } from './panorama-frame';
 import { PlayerModal, VideoViewport, type PlayerProps } from './player-modal';
 import { usePanoramaPage } from './use-panorama-page';
@@ -24,7 +25,7 @@ function DirectionBadge({ bearing }: { bearing: number }) {
   const directionLabel = t(`video.facing.${getCompassPoint(bearing)}`);
   useAnnouncement(directionLabel);
   return (
-    <XStack position="absolute" bottom={24} width="100%" justifyContent="center" pointerEvents="none">
+    <XStack position="absolute" right={20} bottom={20} pointerEvents="none">
       <Badge icon={Compass} label={directionLabel} />
     </XStack>
   );
@@ -59,7 +60,9 @@ export function PanoramaPlayer({ site, path, attribution, onClose }: PlayerProps
       {description ? (
         <YStack role="region" aria-label={t('video.description')} {...KEYBOARD_SCROLLS}>
           <Section title={t('video.description')}>
-            <Text paddingHorizontal={4}>{description}</Text>
+            <YStack paddingHorizontal={4}>
+              <PanoramaDescription text={description} />
+            </YStack>
           </Section>
         </YStack>
       ) : null}
@@ -73,7 +76,7 @@ export function PanoramaPlayer({ site, path, attribution, onClose }: PlayerProps
       attribution={attribution}
       playback={playback}
       supportsEdgeToEdge
-      extraControls={<ViewControls onCommand={sendCommand} />}
+      extraControls={<ViewControls disabled={!isLoaded} onCommand={sendCommand} />}
       panel={panel}
       onRetry={loadVideo}
       onClose={onClose}

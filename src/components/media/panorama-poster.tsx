@@ -7,9 +7,9 @@ import { SitePicture } from '../site/site-picture';
 export function PanoramaPoster({ site }: { site: Site }) {
   const { palette } = useLook();
   return (
-    <SitePicture aria-hidden site={site} size="header" aspectRatio={2}>
+    <SitePicture aria-hidden site={site} size="header" aspectRatio={1.6}>
       <Svg viewBox="0 0 100 100" preserveAspectRatio="none" width="100%" height="100%" style={{ position: 'absolute' }}>
-        <Path d="M0 0V4Q50 20 100 4V0ZM0 100V96Q50 80 100 96V100Z" fill={palette.inverse} />
+        <Path d="M0 0V2Q50 14 100 2V0ZM0 100V96Q50 84 100 96V100Z" fill={palette.inverse} />
       </Svg>
     </SitePicture>
   );

@@ -6,6 +6,7 @@ import { useCramped } from '@/hooks/use-cramped';
 import { useText } from '@/hooks/use-text';
 import { playTime } from '@/lib/playback';
 import type { VideoPlayback } from '@/store/video-playback';
+import { TARGET } from '@/tamagui.config';
 import { IconButton } from '../ui/button';
 import { SeekBar } from '../ui/seek-bar';
 import { Text } from '../ui/text';
@@ -13,13 +14,15 @@ import { Text } from '../ui/text';
 const MAX_SEEK_STEP_S = 5;
 
 type Props = { playback: VideoPlayback };
+type ButtonProps = Props & { kind: 'primary' | 'floating' };
 
-export function PlayPauseButton({ playback: { isPlaying, error, play, pause } }: Props) {
+export function PlayPauseButton({ playback: { isPlaying, error, play, pause }, kind }: ButtonProps) {
   const { t } = useText();
   return (
     <IconButton
       filled
-      kind="primary"
+      size={TARGET}
+      kind={kind}
       icon={isPlaying ? Pause : Play}
       label={t(isPlaying ? 'video.pause' : 'video.play')}
       disabled={error !== undefined}
@@ -37,7 +40,7 @@ export function PlaybackControls({ playback }: Props) {
   const total = playTime(durationS);
   return (
     <XStack alignItems="center" gap={12}>
-      <PlayPauseButton playback={playback} />
+      <PlayPauseButton kind="primary" playback={playback} />
       <YStack flex={1}>
         <SeekBar
           label={t('video.position')}

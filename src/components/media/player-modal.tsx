@@ -111,7 +111,7 @@ export function PlayerModal({ site, title, attribution, playback, children, onRe
     >
       <IconButton {...TOOLBAR_BUTTON} icon={X} label={t('common.close')} onPress={onClose} />
       <YStack flex={1}>{!isFullScreen && !isHeadingInPanel && heading}</YStack>
-      {!showsControls && <PlayPauseButton playback={playback} />}
+      {!showsControls && <PlayPauseButton kind="floating" playback={playback} />}
       {isFullScreen && (
         <IconButton
           {...TOOLBAR_BUTTON}

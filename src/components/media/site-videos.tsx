@@ -10,6 +10,7 @@ import { SitePicture } from '../site/site-picture';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
 import { DocentPlayer } from './docent-player';
+import { PanoramaDescription } from './panorama-description';
 import { PanoramaPlayer } from './panorama-player';
 import { PanoramaPoster } from './panorama-poster';
 import type { PlayerProps } from './player-modal';
@@ -54,7 +55,7 @@ export function SiteVideos({ site }: { site: Site }) {
         >
           {description ? (
             <TextAlternative label={t('video.readDescription')}>
-              <Text>{description}</Text>
+              <PanoramaDescription text={description} />
             </TextAlternative>
           ) : null}
         </VideoCard>
@@ -64,7 +65,7 @@ export function SiteVideos({ site }: { site: Site }) {
           icon={Play}
           title={t('video.docent')}
           attribution={docent.attribution}
-          poster={<SitePicture aria-hidden site={site} size="header" aspectRatio={2} />}
+          poster={<SitePicture aria-hidden site={site} size="header" aspectRatio={16 / 9} />}
           onOpen={() => setOpenKind('docentVideo')}
         >
           {getCaptionLanguages(site).length > 0 && (

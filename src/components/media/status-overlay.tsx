@@ -17,28 +17,24 @@ import { Text } from '../ui/text';
 
 const ERROR_ICONS = { unavailable: WifiOff, unsupported: VideoOff };
 const CENTERED = { alignItems: 'center', justifyContent: 'center' } as const;
-/** Each seek and each restart of a loop buffers briefly, which must not flash the spinner. */
-const SPINNER_DELAY_MS = 700;
+/** A fast load, a seek and each restart of a loop buffer briefly, which must not flash the spinner. */
+const SPINNER_DELAY_MS = 600;
 
-function Spinner() {
+function DelayedSpinner() {
   const { t } = useText();
   const { palette } = useLook();
-  return (
-    <YStack padding={14} borderRadius="$pill" backgroundColor="$scrim">
-      <ActivityIndicator accessible size="large" color={palette.ink} aria-label={t('video.loading')} />
-    </YStack>
-  );
-}
-
-function BufferingIndicator() {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
+
+  if (!isVisible) return null;
   return (
     <YStack position="absolute" inset={0} pointerEvents="none" {...CENTERED}>
-      {isVisible && <Spinner />}
+      <YStack padding={14} borderRadius="$pill" backgroundColor="$scrim">
+        <ActivityIndicator accessible size="large" color={palette.ink} aria-label={t('video.loading')} />
+      </YStack>
     </YStack>
   );
 }
@@ -50,12 +46,12 @@ export function StatusOverlay({ site, playback: { isLoaded, isBuffering, error }
   const { t } = useText();
   useAnnouncement(error ? t(`video.error.${error}`) : t('video.loading'));
 
-  if (isLoaded) return isBuffering ? <BufferingIndicator /> : null;
+  if (isLoaded) return isBuffering ? <DelayedSpinner /> : null;
   return (
     <YStack position="absolute" inset={0} backgroundColor="black">
       <SitePicture aria-hidden site={site} size="header" position="absolute" inset={0} opacity={0.55} />
-      <ScrollView contentContainerStyle={{ flexGrow: 1, padding: GUTTER, ...CENTERED }}>
-        {error ? (
+      {error ? (
+        <ScrollView contentContainerStyle={{ flexGrow: 1, padding: GUTTER, ...CENTERED }}>
           <Card alignItems="center" maxWidth="100%" paddingHorizontal={24}>
             <Icon shape={ERROR_ICONS[error]} size={28} tone="accent" />
             <Text strong textAlign="center">
@@ -63,10 +59,10 @@ export function StatusOverlay({ site, playback: { isLoaded, isBuffering, error }
             </Text>
             <Button label={t('common.retry')} onPress={onRetry} />
           </Card>
-        ) : (
-          <Spinner />
-        )}
-      </ScrollView>
+        </ScrollView>
+      ) : (
+        <DelayedSpinner />
+      )}
     </YStack>
   );
 }

@@ -14,13 +14,16 @@ import type { IconShape } from '../ui/icon';
 
 const BUTTON_GROUP = { flexDirection: 'row', justifyContent: 'space-around', gap: 0, padding: 2 } as const;
 
+type Props = { disabled: boolean; onCommand(command: PageCommand): void };
+
 /** Button equivalents of the drag and pinch gestures. */
-export function ViewControls({ onCommand }: { onCommand(command: PageCommand): void }) {
+export function ViewControls({ disabled, onCommand }: Props) {
   const { t } = useText();
   const renderStepButton = (name: keyof typeof BUTTON_DELTAS, icon: IconShape) => (
     <IconButton
       icon={icon}
       label={t(`video.view.${name}`)}
+      disabled={disabled}
       onPress={() => onCommand({ type: 'step', delta: BUTTON_DELTAS[name] })}
     />
   );
@@ -35,7 +38,12 @@ export function ViewControls({ onCommand }: { onCommand(command: PageCommand): v
       <Card {...BUTTON_GROUP} flexGrow={3}>
         {renderStepButton('zoomOut', ZoomOut)}
         {renderStepButton('zoomIn', ZoomIn)}
-        <IconButton icon={Crosshair} label={t('video.view.recentre')} onPress={() => onCommand({ type: 'recentre' })} />
+        <IconButton
+          icon={Crosshair}
+          label={t('video.view.recentre')}
+          disabled={disabled}
+          onPress={() => onCommand({ type: 'recentre' })}
+        />
       </Card>
     </Wrap>
   );
