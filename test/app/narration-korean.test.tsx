@@ -42,7 +42,7 @@ describe('with a Korean device voice', () => {
 
   test('each sentence is spoken in order, and then playback ends', async () => {
     const services = await startSpeaking();
-    for (const _ of SENTENCES.ko) await emitUtteranceEvent(services, 'onDone');
+    for (let index = 0; index < SENTENCES.ko.length; index++) await emitUtteranceEvent(services, 'onDone');
     expect(getSpokenTexts(services)).toEqual(SENTENCES.ko);
     expect(services.audio.sounds).toEqual([]);
     expect(screen.getByRole('button', { name: PLAY_LABEL })).toBeTruthy();

@@ -1,4 +1,6 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { CACHE_CAP_BYTES } from '@/lib/cache-policy';
+import { mediaCacheStore } from '@/store/use-media-cache';
 import { fakeCatalogueCopy } from '../support/fake-services';
 import {
   createNarrationBackend,
@@ -46,6 +48,12 @@ describe('caching', () => {
     expect(getLastSound(services)).toMatchObject({ uri: CACHED_URI, state: 'playing', positionS: 20 });
   });
 
+  test('cached audio starts synchronously with the tap', async () => {
+    const services = await relaunchAfterFirstPlay();
+    fireEvent.press(screen.getByRole('button', { name: 'Play narration' }));
+    expect(getLastSound(services).uri).toEqual(CACHED_URI);
+  });
+
   test('a seek switches from the stream to the file cached since', async () => {
     const services = await renderPlayer();
     await startPlayback();
@@ -60,6 +68,15 @@ describe('caching', () => {
     await startPlayback();
     expect(getLastSound(services).uri).toEqual(STREAM_URI);
     expect([...services.mediaFiles.kept.values()].map(String)).toContain('New audio');
+  });
+
+  test('a download that needs the whole cache does not evict the playing narration', async () => {
+    const services = await renderPlayer();
+    await startPlayback();
+    services.download.mockResolvedValue({ body: { length: CACHE_CAP_BYTES }, type: '', sha256: '' });
+    const { keep } = mediaCacheStore(services).getState();
+    await expect(keep('media/kite-museum/narration.m4a')).rejects.toThrow('no room');
+    expect(screen.getByText(/Saved for offline/)).toBeTruthy();
   });
 
   test('playback streams when the disk is full', async () => {
@@ -85,6 +102,7 @@ describe('caching', () => {
   test('playback streams when the system has removed the cached file', async () => {
     const services = await relaunchAfterFirstPlay();
     services.mediaFiles.kept.clear();
+    services.audio.outcome = (uri) => (uri.startsWith('file:///kept/') ? 'failed' : 'playing');
     await startPlayback();
     expect(getLastSound(services)).toMatchObject({ uri: STREAM_URI, state: 'playing' });
   });

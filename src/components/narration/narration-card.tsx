@@ -6,6 +6,7 @@ import { useForeground } from '@/hooks/use-foreground';
 import { useText } from '@/hooks/use-text';
 import type { Site } from '@/lib/catalogue';
 import { getNarrationTrack, type NarrationTrack } from '@/lib/narration-track';
+import { useMediaCache } from '@/store/use-media-cache';
 import { useNarration, usePlayback } from '@/store/use-narration';
 import { useTranscripts } from '@/store/use-transcripts';
 import { Button } from '../ui/button';
@@ -49,13 +50,14 @@ function DeviceVoiceNotice({ track }: { track: NarrationTrack }) {
 }
 
 function Player({ track }: { track: NarrationTrack }) {
-  const { id: trackId, transcriptPath } = track;
+  const { id: trackId, audioPath, transcriptPath } = track;
   const { t } = useText();
   const isFocused = useIsFocused();
   const play = useNarration((state) => state.play);
   const registerVisibleTrack = useNarration((state) => state.registerVisibleTrack);
   const isPlaying = usePlayback(track, ({ status }) => status === 'playing');
   const hasFailed = usePlayback(track, ({ status }) => status === 'failed');
+  const preloadUri = useMediaCache((cache) => cache.preloadUri);
   const loadCues = useTranscripts((state) => state.loadCues);
   const transcript = useTranscripts((state) => (transcriptPath ? state.byPath[transcriptPath] : undefined));
   const [isExpanded, setIsExpanded] = useState(false);
@@ -64,6 +66,11 @@ function Player({ track }: { track: NarrationTrack }) {
   useLayoutEffect(() => {
     if (isFocused && !isExpanded) return registerVisibleTrack(trackId);
   }, [isFocused, isExpanded, trackId, registerVisibleTrack]);
+
+  // Lets cached audio start within the tap's own event handler.
+  useEffect(() => {
+    void preloadUri(audioPath);
+  }, [audioPath, preloadUri]);
 
   // Playback implies a connection, so a change of `isPlaying` retries a transcript that failed to load.
   useEffect(() => {

@@ -20,7 +20,7 @@ export function createMediaCache(
   { api, download, mediaFiles: files, storage }: Needs,
   { describe, onChange, capBytes = CACHE_CAP_BYTES }: Options,
 ) {
-  const entries = new Map<string, CacheEntry>();
+  const entries = new Map<string, CacheEntry & { preloadedUri?: string }>();
   const uses = createUsageLog(storage);
   let pinned: readonly string[] = [];
   let queue: Promise<unknown> = Promise.resolve();
@@ -72,22 +72,27 @@ export function createMediaCache(
     changed = true;
   }
 
-  const open = (path: string) =>
+  /** Removes the entry if its file is missing, has another size or is of an older edition. */
+  async function openEntry(entry: CacheEntry) {
+    const file = await files.open(entryName(entry));
+    if (file?.bytes === entry.bytes && entry.edition === describe(entry.path).edition) return file;
+    await remove(entry);
+    return undefined;
+  }
+
+  const openFile = (path: string) =>
     inTurn(async () => {
       const entry = entries.get(path);
-      if (!entry) return undefined;
-      const file = await files.open(entryName(entry));
-      const usable = file?.bytes === entry.bytes && entry.edition === describe(path).edition;
-      if (usable) uses.mark(path);
-      else await remove(entry);
-      return usable ? file : undefined;
+      const file = entry && (await openEntry(entry));
+      if (file) uses.mark(path);
+      return file;
     }).catch(() => undefined);
 
   const fetchFile = (path: string, signal?: AbortSignal) =>
     fetchVerified(path, { api, download, bytes: describe(path).bytes, capBytes, signal });
 
   const downloads = shareWork(async (path, signal) => {
-    if (await open(path)) return;
+    if (await openFile(path)) return;
     const file = await fetchFile(path, signal);
     await inTurn(async () => {
       if (signal.aborted) throw new Error(`${path} is no longer wanted`);
@@ -99,14 +104,22 @@ export function createMediaCache(
 
   return {
     /** A URI on this device, or undefined when the file is not kept. Counts as a use. */
-    uriOf: async (path: string) => (await open(path))?.uri,
+    uriOf: async (path: string) => (await openFile(path))?.uri,
+    /** Makes a cached file's URI available to `getPreloadedUri`. Does not count as a use. */
+    preloadUri: (path: string) =>
+      inTurn(async () => {
+        const entry = entries.get(path);
+        if (entry) entry.preloadedUri = (await openEntry(entry))?.uri;
+      }).catch(() => {}),
+    /** Synchronous, so it does not check that the file still exists. */
+    getPreloadedUri: (path: string) => entries.get(path)?.preloadedUri,
     /** An estimate from the usage log, for callers that cannot wait until the directory has been listed. */
     isLikelyCached: (path: string) => uses.last(path) > 0,
     /** Downloads and verifies the file unless it is kept already. Rejects when it could not be kept. */
     keep: downloads.run,
     /** From the cache, or else from the network without keeping it. */
     async textOf(path: string) {
-      const kept = await (await open(path))?.text().catch(() => undefined);
+      const kept = await (await openFile(path))?.text().catch(() => undefined);
       return kept ?? new TextDecoder().decode((await fetchFile(path)).body);
     },
     /** Spares these paths, in place of those pinned before, when room is made. */

@@ -47,12 +47,12 @@ export function playRecording(path: string, { api, audio, cache }: Dependencies,
     pendingLoad = new AbortController();
     const { signal } = pendingLoad;
     try {
-      const cachedUri = hasCachedFileFailed ? undefined : await cache.uriOf(path);
+      const cachedUri = hasCachedFileFailed ? undefined : (cache.getPreloadedUri(path) ?? (await cache.uriOf(path)));
       const uri = cachedUri ?? (await api.signedUrl(path)).url;
       if (signal.aborted) return;
-      source = cachedUri ? 'cache' : 'stream';
       if (sound) sound.playSource(uri, positionS);
       else sound = audio.start(uri, { ...options, startS: positionS, rate, onStatus: handleStatus });
+      source = cachedUri ? 'cache' : 'stream';
       startStallTimeout();
     } catch {
       if (!signal.aborted) reportState('failed');
