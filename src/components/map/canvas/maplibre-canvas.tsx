@@ -48,7 +48,8 @@ export default function MapLibreCanvas({ ref, label, sources, padding, movable =
   });
   const onIdle = useEffectEvent((settled: MapLibre) => {
     setPins(findPins(settled, sources));
-    props.onZoom?.(settled.getZoom());
+    // The blank style also goes idle, before any source is drawn.
+    if (applied.current.length > 0) props.onZoom?.(settled.getZoom());
   });
   const firstView = useEffectEvent(() => ({ bounds: toBox(props.initialBounds), fitBoundsOptions: { padding } }));
 
