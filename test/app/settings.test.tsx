@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { StatusBar } from 'expo-status-bar';
 import { setAppState } from '../support/app-state';
 import { fakeApi } from '../support/fake-services';
-import { pressControl, settle } from '../support/render-app';
+import { pressControl } from '../support/render-app';
 import { createTripCatalogue, createTripStorage, renderTrip } from '../support/saved-trip';
 
 const PERMISSIONS = [
