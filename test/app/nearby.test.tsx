@@ -53,6 +53,12 @@ describe('the Nearby list', () => {
     expect(screen.getByRole('button', { name: /Harbour, In the men’s only/ })).toHaveTextContent(/men’s only/);
   });
 
+  test('updates itself once every row is out of range', async () => {
+    const services = await renderList([createFacility('Harbour', 80), createFacility('Next town', 5100, 90)]);
+    await moveUser(services, offsetOrigin(5000, 90));
+    expect(getRowLabels()).toEqual(['Accessible toilet, 100 m, to the east, Next town']);
+  });
+
   test('groups by kind, toilets first', async () => {
     const facilities = [createFacility('Bays', 20, 0, { kind: 'parking' }), createFacility('Harbour', 500)];
     await renderList(facilities, {}, { sites: [createSite('cape', 300)] });

@@ -24,6 +24,8 @@ import { AccuracyWarnings, NoCompassNotice } from './sensor-warnings';
 const GROUPS = ['toilet', 'site', 'parking', 'charger', 'lift', 'rest', 'info'] as const;
 const COLLAPSED_ROW_COUNT = 3;
 const STALE_DISTANCE_M = 100;
+/** Twice the search radius: beyond it, no listed POI is still in range. */
+const OBSOLETE_DISTANCE_M = 2000;
 
 type GroupProps = { title: string; pois: Poi[]; position: LatLng; onSelect(poi: Poi): void };
 
@@ -61,11 +63,13 @@ export function NearbyList({ position }: { position: LatLng }) {
   useCompassUpdates();
 
   // Distances and directions follow `position`, but the order follows `sortOrigin`. It changes only on request or while
-  // no row is visible, so that rows never move under a screen reader's focus.
+  // no row is both visible and in range, so that rows never move under a screen reader's focus.
   const [sortOrigin, setSortOrigin] = useState(position);
   const pois = findNearbyPois(guide, sortOrigin);
-  const isStale = distanceM(sortOrigin, position) > STALE_DISTANCE_M;
-  if (sortOrigin !== position && (!inView || pois.length === 0)) setSortOrigin(position);
+  const movedM = distanceM(sortOrigin, position);
+  const isStale = movedM > STALE_DISTANCE_M;
+  const canReplaceRows = !inView || pois.length === 0 || movedM > OBSOLETE_DISTANCE_M;
+  if (sortOrigin !== position && canReplaceRows) setSortOrigin(position);
 
   function refreshList() {
     setSortOrigin(position);
