@@ -19,7 +19,7 @@ function watchContent() {
   async function publishChanges() {
     await sleep(PUBLISH_DEBOUNCE_MS);
     isQueued = false;
-    const { changed } = await publish(DIRECTORIES);
+    const { changed } = await publish({ ...DIRECTORIES, compression: 'fast' });
     if (changed) console.log('Published your edit. Reload the app to see it.');
   }
 
