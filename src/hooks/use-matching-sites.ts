@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import type { Site } from '@/lib/catalogue';
 import { filterSites } from '@/lib/filters';
 import { nearestFirst } from '@/lib/geo';
@@ -9,9 +8,9 @@ import { useFilters } from '@/store/use-filters';
 import { usePosition } from '@/store/use-position';
 import { useLook } from './use-look';
 
-/** The sites that pass the filters and the search. They trail the field, so that typing never waits for them. */
+/** The sites that pass the filters and the search. Not deferred, because FlashList mutates its layouts during render. */
 export function useMatchingSites(among?: Site[]): Site[] {
-  const filters = useDeferredValue(useFilters((state) => state));
+  const filters = useFilters((state) => state);
   return filterSites(useGuide(), filters, among);
 }
 

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCramped, useShortScreen } from '@/hooks/use-cramped';
 import { useMatchingSites, useSortedSites } from '@/hooks/use-matching-sites';
@@ -10,6 +10,8 @@ import type { Site } from '@/lib/catalogue';
 import { DEFAULT_FILTERS } from '@/lib/filters';
 import { useDock } from '@/store/use-dock';
 import { useFilters } from '@/store/use-filters';
+import { ListActivity } from '../shell/list-activity';
+import { ListCell } from '../shell/list-cell';
 import { Screen } from '../shell/screen';
 import { Button } from '../ui/button';
 import { Column, Wrap } from '../ui/card';
@@ -38,7 +40,7 @@ function NoMatches() {
 export function ExploreScreen({ title, note }: { title?: string; note?: string }) {
   const { t } = useText();
   const sites = useMatchingSites(useSortedSites());
-  const choices = useDeferredValue(useFilters((state) => state));
+  const choices = useFilters((state) => state);
   const dockHeight = useDock((state) => state.height);
   const short = useShortScreen();
   const cramped = useCramped();
@@ -75,16 +77,19 @@ export function ExploreScreen({ title, note }: { title?: string; note?: string }
   return (
     <Screen>
       {!headerScrolls && header}
-      <FlashList
-        ref={list}
-        data={sites}
-        keyExtractor={(site) => site.id}
-        renderItem={renderSite}
-        ListHeaderComponent={headerScrolls ? header : undefined}
-        ListEmptyComponent={NoMatches}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: dockHeight + 8 }}
-      />
+      <ListActivity>
+        <FlashList
+          ref={list}
+          data={sites}
+          keyExtractor={(site) => site.id}
+          renderItem={renderSite}
+          CellRendererComponent={ListCell}
+          ListHeaderComponent={headerScrolls ? header : undefined}
+          ListEmptyComponent={NoMatches}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: dockHeight + 8 }}
+        />
+      </ListActivity>
     </Screen>
   );
 }

@@ -6,15 +6,13 @@ import { useText } from '@/hooks/use-text';
 import { useDock } from '@/store/use-dock';
 import { useFavourites, type Favourite } from '@/store/use-favourites';
 import { ListActivity } from '../shell/list-activity';
+import { ListCell } from '../shell/list-cell';
 import { ScrollBody } from '../shell/screen';
 import { Button } from '../ui/button';
 import { Column } from '../ui/card';
 import { EmptyState, Loading } from '../ui/empty-state';
 import { SavedRow } from './saved-row';
 import { TripHeader } from './trip-header';
-
-/** Undo stays until it is answered, so the last row must be able to scroll clear of it. */
-const UNDO_TOAST_HEIGHT = 80;
 
 const getSiteId = ({ siteId }: Favourite) => siteId;
 const renderFavourite = ({ item }: { item: Favourite }) => (
@@ -44,10 +42,11 @@ export function SavedList() {
           data={favourites}
           keyExtractor={getSiteId}
           renderItem={renderFavourite}
+          CellRendererComponent={ListCell}
           ListHeaderComponent={TripHeader}
           // Otherwise the list scrolls past the rows that Undo restores at its top.
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingBottom: dockHeight + UNDO_TOAST_HEIGHT }}
+          contentContainerStyle={{ paddingBottom: dockHeight + 8 }}
         />
       </ListActivity>
     </Suspense>
