@@ -17,7 +17,7 @@ body {
 }
 
 /* Two rings, drawn inside the control: one of them shows on any fill, and no scrolling edge cuts them. */
-:focus-visible {
+:focus-visible:not(h1) {
   outline: 3px solid var(--focus-ring) !important;
   outline-offset: -3px;
   box-shadow: inset 0 0 0 5px var(--focus-gap) !important;
