@@ -1,4 +1,4 @@
-import { button, expectNoAxeViolations, tab, tapPin } from './support/app';
+import { applyFilters, button, expectNoAxeViolations, tab, tapPin } from './support/app';
 import { expect, SEOPJIKOJI, SEOUL, test } from './support/fixtures';
 
 const rows = (page) => page.getByRole('button', { name: /, (Nature|Beach|Trail|Museum|Market|Park)\b/ });
@@ -18,12 +18,6 @@ const pinTotal = (page) =>
   page
     .locator('.maplibregl-map ~ button')
     .evaluateAll((pins) => pins.reduce((sum, pin) => sum + Number(/^(\d+) sites/.exec(pin.ariaLabel)?.[1] ?? 1), 0));
-
-async function applyFilters(page, ...chips) {
-  await page.getByRole('button', { name: /^Filters/ }).click();
-  for (const name of chips) await page.getByRole('checkbox', { name, exact: true }).click();
-  await button(page, 'Apply').click();
-}
 
 test('acceptance 1: a fresh install shows 110 pins, and Saved is empty', async ({ page }) => {
   await page.goto('/');

@@ -25,3 +25,9 @@ export async function tapPin(page, name) {
   const { x, y, width, height } = await page.getByRole('button', { name, exact: true }).first().boundingBox();
   await page.mouse.click(x + width / 2, y + height / 2);
 }
+
+export async function applyFilters(page, ...chips) {
+  await page.getByRole('button', { name: /^Filters/ }).click();
+  for (const name of chips) await page.getByRole('checkbox', { name, exact: true }).click();
+  await button(page, 'Apply').click();
+}
