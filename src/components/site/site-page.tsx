@@ -50,6 +50,7 @@ export function SitePage({ site, tab, onTab }: Props) {
   const dockHeight = useDock((state) => state.height);
   const scroller = useRef<ScrollView>(null);
   const scrolled = useRef(0);
+  const scrollTarget = useRef(0);
   const [covered, setCovered] = useState(false);
   const [tabsTop, setTabsTop] = useState(0);
   usePageTitle(local(site, 'name'));
@@ -63,11 +64,19 @@ export function SitePage({ site, tab, onTab }: Props) {
   const revealPanel = useEffectEvent((shown: SiteTab) => {
     if (shown === 'media' || shown === 'route' || scrolled.current > tabsTop) {
       scroller.current?.scrollTo({ y: tabsTop, animated: !reduceMotion && scrolled.current < tabsTop });
+      scrollTarget.current = tabsTop;
     }
   });
   useEffect(() => {
     if (measured) revealPanel(tab);
   }, [tab, measured]);
+
+  // A font that loads late changes `tabsTop`, so the scroll is repeated unless the user has scrolled past its target.
+  const realignPanel = useEffectEvent(() => {
+    const hasMoved = scrollTarget.current > 0 && scrollTarget.current !== tabsTop;
+    if (hasMoved && scrolled.current <= scrollTarget.current) revealPanel(tab);
+  });
+  useEffect(() => realignPanel(), [tabsTop]);
 
   return (
     <YStack flex={1} paddingLeft={insets.left} paddingRight={insets.right} backgroundColor="$paper">
