@@ -152,6 +152,10 @@ test.describe('the rendered 360° view', () => {
   });
 
   test('with the gyroscope on, it rotates with the device', async ({ page }) => {
+    // Drops the empty event with which Chromium reports that the test machine has no sensor.
+    await page.evaluate(() => {
+      addEventListener('deviceorientationabsolute', (event) => event.isTrusted && event.stopImmediatePropagation());
+    });
     await pointCamera(page, 100);
     await page.getByRole('switch', { name: 'Gyroscope' }).click();
     await expect(page.getByRole('switch', { name: 'Gyroscope' })).toBeChecked();

@@ -1,3 +1,4 @@
+import { YStack } from '@tamagui/stacks';
 import { useState } from 'react';
 import { getCaptionLanguages, useCaptions } from '@/hooks/use-captions';
 import { useText } from '@/hooks/use-text';
@@ -9,7 +10,7 @@ import { Segmented } from '../ui/segmented';
 import { Text } from '../ui/text';
 import { CaptionBar } from './caption-bar';
 import { DocentVideo } from './docent-video';
-import { PlayerModal, VideoViewport, type PlayerProps } from './player-modal';
+import { PlayerModal, type PlayerProps } from './player-modal';
 import { TranscriptList } from './video-transcript';
 
 export function DocentPlayer({ site, path, attribution, onClose }: PlayerProps) {
@@ -59,14 +60,15 @@ export function DocentPlayer({ site, path, attribution, onClose }: PlayerProps) 
       title={t('video.docent')}
       attribution={attribution}
       playback={playback}
+      aspectRatio={16 / 9}
+      caption={language && !areCaptionsOff && <CaptionBar cues={cues} language={language} positionS={positionS} />}
       panel={panel}
       onRetry={handleRetry}
       onClose={onClose}
     >
-      <VideoViewport aria-hidden aspectRatio={16 / 9}>
+      <YStack aria-hidden flex={1}>
         {request && <DocentVideo key={requestId} request={request} />}
-      </VideoViewport>
-      {language && !areCaptionsOff && <CaptionBar cues={cues} language={language} positionS={positionS} />}
+      </YStack>
     </PlayerModal>
   );
 }

@@ -15,7 +15,7 @@ import { SwitchRow } from '../ui/row';
 import { Text } from '../ui/text';
 import { PanoramaDescription } from './panorama-description';
 import { PanoramaFrame } from './panorama-frame';
-import { PlayerModal, VideoViewport, type PlayerProps } from './player-modal';
+import { PlayerModal, type PlayerProps } from './player-modal';
 import { usePanoramaPage } from './use-panorama-page';
 import { ViewControls } from './view-controls';
 
@@ -75,29 +75,28 @@ export function PanoramaPlayer({ site, path, attribution, onClose }: PlayerProps
       title={t('video.panorama')}
       attribution={attribution}
       playback={playback}
-      supportsEdgeToEdge
+      aspectRatio={0.9}
+      fillsAvailableSpace
       extraControls={<ViewControls disabled={!isLoaded} onCommand={sendCommand} />}
       panel={panel}
       onRetry={loadVideo}
       onClose={onClose}
     >
-      <VideoViewport aspectRatio={0.9} flexGrow={1}>
-        {html && !error ? (
-          <View accessible role="img" aria-label={viewportLabel} style={{ flex: 1 }}>
-            <View aria-hidden style={{ flex: 1 }}>
-              <PanoramaFrame
-                key={requestId}
-                ref={frameRef}
-                html={html}
-                title={viewportLabel}
-                onMessage={handleMessage}
-                onError={() => request?.onError()}
-              />
-            </View>
+      {html && !error ? (
+        <View accessible role="img" aria-label={viewportLabel} style={{ flex: 1 }}>
+          <View aria-hidden style={{ flex: 1 }}>
+            <PanoramaFrame
+              key={requestId}
+              ref={frameRef}
+              html={html}
+              title={viewportLabel}
+              onMessage={handleMessage}
+              onError={() => request?.onError()}
+            />
           </View>
-        ) : null}
-        {isLoaded && site.video360?.illustrated && <DirectionBadge bearing={bearing} />}
-      </VideoViewport>
+        </View>
+      ) : null}
+      {isLoaded && site.video360?.illustrated && <DirectionBadge bearing={bearing} />}
     </PlayerModal>
   );
 }

@@ -1,4 +1,4 @@
-import { XStack, YStack, type YStackProps } from '@tamagui/stacks';
+import { XStack, YStack } from '@tamagui/stacks';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Minimize from 'lucide-react-native/icons/minimize';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -27,18 +27,14 @@ const MAX_PORTRAIT_HEIGHT_RATIO = 0.52;
 /** `attribution` is the "illustrated" label or the credit of imported media. */
 export type PlayerProps = { site: Site; path: string; attribution: string | undefined; onClose(): void };
 
-/** The box that holds a video. It prefers `aspectRatio` at the window's width, and shrinks to the available height. */
-export function VideoViewport({ aspectRatio, ...props }: YStackProps & { aspectRatio: number }) {
-  const { width, height } = useWindowDimensions();
-  const maxHeight = width > height ? height : height * MAX_PORTRAIT_HEIGHT_RATIO;
-  return <YStack height={Math.min(width / aspectRatio, maxHeight)} flexShrink={1} {...props} />;
-}
-
 type Props = Omit<PlayerProps, 'path'> & {
   title: string;
   playback: VideoPlayback;
-  /** In full screen, lets the video extend under the toolbar and the safe-area insets. */
-  supportsEdgeToEdge?: boolean;
+  /** The preferred shape of the box that holds `children`. */
+  aspectRatio: number;
+  /** For a video that can take any shape. In full screen it also extends under the toolbar and the insets. */
+  fillsAvailableSpace?: boolean;
+  caption?: ReactNode;
   /** Shown at the top of the panel, and next to the seek bar in full screen. */
   extraControls?: ReactNode;
   /** Scrolls below the video in portrait and beside it in landscape. Hidden in full screen. */
@@ -52,7 +48,7 @@ type Props = Omit<PlayerProps, 'path'> & {
  * captions stay visible. The orientation is never locked, because a phone may be mounted on a wheelchair.
  */
 export function PlayerModal({ site, title, attribution, playback, children, onRetry, onClose, ...layout }: Props) {
-  const { supportsEdgeToEdge, extraControls, panel } = layout;
+  const { aspectRatio, fillsAvailableSpace, caption, extraControls, panel } = layout;
   const { t, local } = useText();
   const { enterFullScreen } = useServices();
   const insets = useSafeAreaInsets();
@@ -63,9 +59,10 @@ export function PlayerModal({ site, title, attribution, playback, children, onRe
 
   const isLandscape = width > height;
   const showsControls = !isFullScreen || areControlsExpanded;
-  const isEdgeToEdge = supportsEdgeToEdge && !showsControls;
+  const isEdgeToEdge = fillsAvailableSpace && !showsControls;
   const isHeadingInPanel = isLandscape || isNarrow;
   const videoFlex = isLandscape || isFullScreen ? 1 : undefined;
+  const videoHeight = Math.min(width / aspectRatio, isLandscape ? height : height * MAX_PORTRAIT_HEIGHT_RATIO);
   const handleBack = isFullScreen ? () => setIsFullScreen(false) : onClose;
 
   useEffect(() => {
@@ -136,7 +133,7 @@ export function PlayerModal({ site, title, attribution, playback, children, onRe
         <PlaybackControls playback={playback} />
       </YStack>
       {isFullScreen && extraControls && (
-        <YStack flexGrow={1} maxWidth="100%">
+        <YStack flexGrow={1} flexBasis={332} maxWidth="100%">
           {extraControls}
         </YStack>
       )}
@@ -164,7 +161,11 @@ export function PlayerModal({ site, title, attribution, playback, children, onRe
             {toolbar}
             <YStack flex={videoFlex}>
               <YStack flex={videoFlex} justifyContent="center" backgroundColor="black">
-                {children}
+                {/* Yoga expands a content-sized parent to fit a growing child, so this grows only when its parent does. */}
+                <YStack height={videoHeight} flexShrink={1} flexGrow={fillsAvailableSpace ? videoFlex : undefined}>
+                  {children}
+                </YStack>
+                {caption}
                 <StatusOverlay site={site} playback={playback} onRetry={onRetry} />
               </YStack>
               {showsControls && controls}
