@@ -74,8 +74,8 @@ test('the keyboard steps through the route on the full-screen map', async ({ pag
   await expect(page.getByRole('radio', { name: /^No slope reported/, checked: true })).toBeVisible();
 });
 
-test('a coastal path is drawn on land', async ({ page }) => {
-  await page.goto('/site/olle-4?tab=route');
+test('a path that crosses the bundled coastline is drawn on land', async ({ page }) => {
+  await page.goto('/site/sincheon-murals?tab=route');
   await waitForColour(getMap(page), slopeUnknown);
   await waitForColour(getMap(page), land);
   await expect(async () => {

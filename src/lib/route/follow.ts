@@ -1,12 +1,14 @@
 import { distanceM, type LatLng } from '../geo';
 import { oncePer } from '../memo';
 import type { Fix } from '../position';
-import { lengthOf, runsOf, type Course, type Piece } from './course';
+import { lengthOf, placeAt, runsOf, type Course, type Piece } from './course';
 import { agreement, nearestOn, offsetFrom } from './plane';
 import type { Hazard } from './verdict';
 
 /** Fixes arrive about 5 s apart, so this threshold puts the warning about 30 m ahead. */
 const WARNING_DISTANCE_M = 35;
+/** A traveller can skip a spur or cut a hairpin, so a hazard that is this close is also in range. */
+const SHORTCUT = { maxDirectM: 20, maxAlongRouteM: 80 };
 /** A hazard stays active this far past its end, because a fix can be ahead of the traveller. */
 const PASSED_DISTANCE_M = 12;
 const MAX_ACCURACY_M = 30;
@@ -100,13 +102,27 @@ function applyFix(course: Course, previous: Progress, fix: Fix): Progress {
 export const findHazardsAhead = (hazards: Hazard[], atM: number) =>
   hazards.filter(({ toM }) => toM + PASSED_DISTANCE_M >= atM);
 
+function isInRange({ pieces }: Course, hazard: Hazard, atM: number, position: LatLng): boolean {
+  const alongRouteM = hazard.fromM - atM;
+  if (alongRouteM <= WARNING_DISTANCE_M) return true;
+  return (
+    alongRouteM <= SHORTCUT.maxAlongRouteM && distanceM(position, placeAt(pieces, hazard.fromM)) <= SHORTCUT.maxDirectM
+  );
+}
+
 /** Applies one fix. `warnings` holds the hazards that came into range with it; no hazard is returned twice. */
 export function updateProgress(course: Course, hazards: Hazard[], previous: Progress, fix: Fix) {
   const progress = applyFix(course, previous, fix);
   const isTracking = progress.status === 'onPath' || progress.status === 'arrived';
-  const isDue = ({ id, fromM }: Hazard) =>
-    fromM - progress.atM <= WARNING_DISTANCE_M && !previous.warnedIds.includes(id);
-  const warnings = isTracking ? findHazardsAhead(hazards, progress.atM).filter(isDue) : [];
+  const pending = isTracking
+    ? findHazardsAhead(hazards, progress.atM).filter(({ id }) => !previous.warnedIds.includes(id))
+    : [];
+  const warnings: Hazard[] = [];
+  for (const hazard of pending) {
+    // Stopping here keeps the warnings in route order.
+    if (!isInRange(course, hazard, progress.atM, fix)) break;
+    warnings.push(hazard);
+  }
   const warnedIds = [...previous.warnedIds, ...warnings.map(({ id }) => id)];
   return { progress: { ...progress, warnedIds }, warnings };
 }

@@ -8,7 +8,7 @@ const ROUTE_MARGIN_M = 5;
 
 /** In screen points, with `y` pointing down. */
 export type Point = { x: number; y: number };
-export type Size = { width: number; height: number };
+type Size = { width: number; height: number };
 /** `x` and `y` are the centre. */
 type Box = Point & Size;
 

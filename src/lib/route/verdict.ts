@@ -63,6 +63,12 @@ const isSurveyed = ({ grade, noLength }: Stretch) => grade !== 'unreported' && g
 const filterObstacles = (hazards: Hazard[], kind: Obstacle['kind']) =>
   hazards.filter((hazard) => hazard.type === 'obstacle' && hazard.kind === kind);
 
+/** Hazards that are not slopes come first, in route order. */
+const sortSteepestFirst = (hazards: Hazard[]) => [
+  ...hazards.filter((hazard) => hazard.type !== 'stretch'),
+  ...hazards.filter((hazard) => hazard.type === 'stretch').sort((a, b) => (b.pct ?? 0) - (a.pct ?? 0)),
+];
+
 function computeVerdict(course: Course, needs?: Needs): Verdict {
   const candidates = [...course.obstacles, ...course.stretches, ...course.roughGround];
   const hazards = inWalkingOrder(candidates.filter((hazard) => getSeverity(hazard, needs)));
@@ -84,7 +90,7 @@ function computeVerdict(course: Course, needs?: Needs): Verdict {
   return {
     outcome: worstGroup?.outcome ?? (isFullySurveyed ? 'clear' : 'noneReported'),
     hazards,
-    rankedHazards: [...new Set(groups.flatMap(({ members }) => members))],
+    rankedHazards: [...new Set(groups.flatMap(({ members }) => sortSteepestFirst(members)))],
     overLimit,
     overLimitReversed,
     isFullySurveyed,

@@ -85,6 +85,13 @@ describe('warnings', () => {
     expect(tracker.warnings).toHaveLength(1);
   });
 
+  test('steps just past a spur are announced at the junction', () => {
+    const spur = [90, 270].map((bearingDeg) => ({ bearingDeg, lengthM: 30 }));
+    const tracker = createTracker(buildRoute([{}, ...spur, {}], [{ kind: 'steps', atM: 170 }]));
+    tracker.moveTo(95);
+    expect(tracker.warnings).toHaveLength(1);
+  });
+
   test('joining the route past a hazard does not announce it', () => {
     const tracker = createTracker(STEEP_AT_100_M);
     tracker.moveTo(150);

@@ -111,6 +111,11 @@ test.each([
   expect(getOutcome('powered', [{ slopePct: 0, surface }])).toBe(expectedOutcome);
 });
 
+test('the steepest slope is named first', () => {
+  const course = courseOf(buildRoute([{ reported: 'sloped' }, { slopePct: 9 }, { slopePct: -21 }]));
+  expect(getVerdict(course, PRESETS.walker).rankedHazards.map(({ pct }) => pct)).toEqual([21, 9, null]);
+});
+
 test('steps outrank a steep slope before needs are chosen', () => {
   expect(getOutcome(undefined, [{ slopePct: 20 }], [{ kind: 'steps', atM: 90 }])).toBe('steps');
 });

@@ -22,7 +22,7 @@ const MAX_LABEL_COUNT = 60;
 /** `id` and `band` are set for a slope and unset for an endpoint. */
 export type MapLabel = LatLng & { text: string; id?: string; band?: SlopeBand };
 
-/** Steepest first. The steepest of each band is required, so that every colour on the map has a value. */
+/** Steepest first. Only the steepest is required, so that a gentler label never covers a steeper stretch. */
 function getSlopeLabels({ stretches }: Course) {
   const readings = stretches
     .flatMap((stretch) => (stretch.pct === null ? [] : { stretch, pct: stretch.pct, band: slopeBand(stretch.pct) }))
@@ -33,7 +33,7 @@ function getSlopeLabels({ stretches }: Course) {
     id: stretch.id,
     band,
     text: formatSlope(pct),
-    isRequired: band !== readings[index - 1]?.band,
+    isRequired: index === 0,
   }));
 }
 
