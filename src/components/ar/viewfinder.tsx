@@ -1,6 +1,6 @@
 import { YStack } from '@tamagui/stacks';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompassUpdates } from '@/hooks/use-compass-updates';
 import { useFocusOnShow } from '@/hooks/use-focus-on-show';
@@ -25,6 +25,8 @@ import { AccuracyWarnings, NoCompassNotice } from './sensor-warnings';
 import { ViewSwitch } from './view-switch';
 
 const LABEL_REFRESH_INTERVAL_MS = 1000;
+// A browser scrolls an `overflow: hidden` box when a partly visible label receives focus.
+const CLIP_STYLE = Platform.OS === 'web' ? ({ overflow: 'clip' } as const) : ({ overflow: 'hidden' } as const);
 
 function useSampledValue<T>(value: T, intervalMs: number): T {
   const [sample, setSample] = useState(value);
@@ -76,7 +78,7 @@ export function Viewfinder({ position, onCameraError }: { position: LatLng; onCa
   useCompassUpdates();
 
   return (
-    <YStack flex={1} overflow="hidden" backgroundColor="$inverse">
+    <YStack flex={1} style={CLIP_STYLE} backgroundColor="$inverse">
       <YStack aria-hidden position="absolute" inset={0}>
         <CameraPreview onError={onCameraError} />
       </YStack>

@@ -2,8 +2,8 @@ import { YStack } from '@tamagui/stacks';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useState } from 'react';
-import { Animated, Platform } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Animated, Platform, type View } from 'react-native';
 import { useShortScreen } from '@/hooks/use-cramped';
 import { useDictation } from '@/hooks/use-dictation';
 import { useLook } from '@/hooks/use-look';
@@ -88,6 +88,26 @@ function DictationPanel({ onError, onClose }: { onError(error: SpeechError): voi
   );
 }
 
+function ErrorPanel({ error, onRetry }: { error: SpeechError; onRetry(): void }) {
+  const { t } = useText();
+  const retryButton = useRef<View>(null);
+
+  // In a browser, the keyboard focus may have been on a button that this panel replaced.
+  useEffect(() => {
+    if (Platform.OS === 'web') retryButton.current?.focus();
+  }, []);
+
+  return (
+    <EmptyState
+      icon={error === 'network' ? WifiOff : MicOff}
+      title={t(`voice.errors.${error}`)}
+      message={t(error === 'unavailable' ? 'voice.unavailableHint' : 'voice.typeInstead')}
+    >
+      <Button ref={retryButton} icon={Mic} label={t('voice.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
 export function VoiceSheet({ onClose }: { onClose(): void }) {
   const { t } = useText();
   const { announce } = useServices();
@@ -101,13 +121,7 @@ export function VoiceSheet({ onClose }: { onClose(): void }) {
   return (
     <Sheet title={t('voice.title')} onClose={onClose}>
       {error ? (
-        <EmptyState
-          icon={error === 'network' ? WifiOff : MicOff}
-          title={t(`voice.errors.${error}`)}
-          message={t(error === 'unavailable' ? 'voice.unavailableHint' : 'voice.typeInstead')}
-        >
-          <Button icon={Mic} label={t('voice.retry')} onPress={() => setError(undefined)} />
-        </EmptyState>
+        <ErrorPanel error={error} onRetry={() => setError(undefined)} />
       ) : (
         <DictationPanel onError={showError} onClose={onClose} />
       )}
