@@ -16,7 +16,12 @@ function findLayoutProblems({ controlSelector, minTargetSize }) {
   const isRendered = (element) => element.checkVisibility({ opacityProperty: true, visibilityProperty: true });
   const hasOwnText = (element) =>
     [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE && node.data.trim());
-  const isExposed = (element) => !element.closest('[aria-hidden=true], [inert]');
+  // AR labels slide in and out at the sides as the phone turns.
+  const isPassingArLabel = (element) => {
+    const label = element.closest('[data-testid=label-overlay] button')?.getBoundingClientRect();
+    return label && (label.left < 0 || label.right > innerWidth);
+  };
+  const isExposed = (element) => !element.closest('[aria-hidden=true], [inert]') && !isPassingArLabel(element);
   // Pins belong to the map, which the user pans from under the floating bars.
   const isMapPin = (element) => element.matches('.maplibregl-map ~ button');
 
@@ -74,12 +79,12 @@ function findLayoutProblems({ controlSelector, minTargetSize }) {
   return problems;
 }
 
-/** Fails on a control under 44 pt, on clipped text, and on anything that no scroll position uncovers. */
+/** Lists controls under 44 pt, clipped text, and anything that no scroll position uncovers. */
+export const auditLayout = (page) =>
+  page.evaluate(findLayoutProblems, { controlSelector: CONTROL_SELECTOR, minTargetSize: MIN_TARGET_SIZE });
+
 export async function expectNoLayoutProblems(page) {
   await page.evaluate(() => document.fonts.ready);
-  const options = { controlSelector: CONTROL_SELECTOR, minTargetSize: MIN_TARGET_SIZE };
   const { width, height } = page.viewportSize();
-  await expect
-    .poll(() => page.evaluate(findLayoutProblems, options), { message: `layout at ${width}×${height}`, timeout: 5000 })
-    .toEqual([]);
+  await expect.poll(() => auditLayout(page), { message: `layout at ${width}×${height}` }).toEqual([]);
 }
