@@ -21,7 +21,7 @@
   hours:
     open:
       - { from: '04:30', to: '21:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0007
   kind: toilet
@@ -32,7 +32,7 @@
   hours:
     open:
       - { from: '04:30', to: '21:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0008
   kind: toilet
@@ -51,7 +51,7 @@
   hours:
     open:
       - { from: '04:30', to: '21:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0016
   kind: toilet
@@ -79,7 +79,7 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0020
   kind: toilet
@@ -91,8 +91,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0021
   kind: toilet
@@ -104,8 +104,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0022
   kind: toilet
@@ -142,7 +142,7 @@
   hours:
     open:
       - { from: '07:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0033
   kind: toilet
@@ -241,8 +241,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0061
   kind: toilet
@@ -254,8 +254,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0062
   kind: toilet
@@ -268,8 +268,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0063
   kind: toilet
@@ -281,8 +281,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0064
   kind: toilet
@@ -294,8 +294,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0065
   kind: toilet
@@ -455,7 +455,7 @@
   hours:
     open:
       - { from: '06:00', to: '23:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0101
   kind: toilet
@@ -529,7 +529,7 @@
   hours:
     open:
       - { from: '06:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0112
   kind: toilet
@@ -556,7 +556,7 @@
   hours:
     open:
       - { from: '08:00', to: '22:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0118
   kind: toilet
@@ -566,7 +566,7 @@
   hours:
     open:
       - { from: '08:00', to: '22:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0119
   kind: toilet
@@ -577,7 +577,7 @@
   hours:
     open:
       - { from: '08:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0121
   kind: toilet
@@ -587,7 +587,7 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0122
   kind: toilet
@@ -597,7 +597,7 @@
   hours:
     open:
       - { from: '08:00', to: '22:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0123
   kind: toilet
@@ -607,7 +607,7 @@
   hours:
     open:
       - { from: '08:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0124
   kind: toilet
@@ -617,7 +617,7 @@
   hours:
     open:
       - { from: '08:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0125
   kind: toilet
@@ -830,7 +830,7 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0162
   kind: toilet
@@ -840,7 +840,7 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0165
   kind: toilet
@@ -850,7 +850,7 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0166
   kind: toilet
@@ -860,7 +860,7 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0168
   kind: toilet
@@ -927,7 +927,7 @@
   hours:
     open:
       - { from: '09:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0186
   kind: toilet
@@ -945,7 +945,7 @@
   hours:
     open:
       - { from: '09:00', to: '19:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0191
   kind: toilet
@@ -1309,7 +1309,7 @@
   hours:
     open:
       - { from: '06:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0309
   kind: toilet
@@ -1344,7 +1344,7 @@
   hours:
     open:
       - { from: '06:00', to: '18:00' }
-    note: { en: The list does not say which days., ko: 자료에 요일은 나와 있지 않습니다. }
+    note: { en: Its listed hours name no days., ko: 자료에 개방 요일은 나와 있지 않습니다. }
   source: toilets-2025
 - id: toilet-0318
   kind: toilet
@@ -1647,8 +1647,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0369
   kind: toilet
@@ -1661,8 +1661,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0371
   kind: toilet
@@ -1675,8 +1675,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0373
   kind: toilet
@@ -1688,8 +1688,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0374
   kind: toilet
@@ -1701,8 +1701,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0377
   kind: toilet
@@ -1714,8 +1714,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '21:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0378
   kind: toilet
@@ -1728,8 +1728,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0380
   kind: toilet
@@ -1910,8 +1910,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0402
   kind: toilet
@@ -1923,8 +1923,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0403
   kind: toilet
@@ -1936,8 +1936,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0404
   kind: toilet
@@ -1949,8 +1949,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0405
   kind: toilet
@@ -1962,8 +1962,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0408
   kind: toilet
@@ -1976,8 +1976,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0409
   kind: toilet
@@ -1989,8 +1989,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0410
   kind: toilet
@@ -2002,8 +2002,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0411
   kind: toilet
@@ -2015,8 +2015,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0412
   kind: toilet
@@ -2035,8 +2035,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0414
   kind: toilet
@@ -2048,8 +2048,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0415
   kind: toilet
@@ -2061,8 +2061,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0416
   kind: toilet
@@ -2075,8 +2075,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0417
   kind: toilet
@@ -2088,8 +2088,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0418
   kind: toilet
@@ -2101,8 +2101,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0419
   kind: toilet
@@ -2121,8 +2121,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0421
   kind: toilet
@@ -2134,8 +2134,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0422
   kind: toilet
@@ -2147,8 +2147,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0425
   kind: toilet
@@ -2160,8 +2160,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0426
   kind: toilet
@@ -2174,8 +2174,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0428
   kind: toilet
@@ -2188,8 +2188,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0429
   kind: toilet
@@ -2201,8 +2201,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0430
   kind: toilet
@@ -2215,8 +2215,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0431
   kind: toilet
@@ -2228,8 +2228,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0432
   kind: toilet
@@ -2241,8 +2241,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0433
   kind: toilet
@@ -2255,8 +2255,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0434
   kind: toilet
@@ -2268,8 +2268,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0435
   kind: toilet
@@ -2281,8 +2281,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0436
   kind: toilet
@@ -2294,8 +2294,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0437
   kind: toilet
@@ -2307,8 +2307,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0438
   kind: toilet
@@ -2331,8 +2331,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0440
   kind: toilet
@@ -2344,8 +2344,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0441
   kind: toilet
@@ -2357,8 +2357,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0443
   kind: toilet
@@ -2370,8 +2370,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0444
   kind: toilet
@@ -2384,8 +2384,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0445
   kind: toilet
@@ -2397,8 +2397,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0446
   kind: toilet
@@ -2411,8 +2411,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0447
   kind: toilet
@@ -2424,8 +2424,8 @@
       - { days: [mon, tue, wed, thu, fri], from: '09:00', to: '18:00' }
     closed: { holidays: [public] }
     note:
-      en: The list does not say which days, so only working days are shown.
-      ko: 자료에 요일이 없어 평일만 표시합니다.
+      en: Its listed hours name no days, so it is shown as open on working days only.
+      ko: 자료에 개방 요일이 없어 평일에만 여는 것으로 표시합니다.
   source: toilets-2025
 - id: toilet-0448
   kind: toilet
