@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { getManifest } from 'workbox-build';
-import { app } from '../locales/core/en.json';
+import { app } from '../locales/en.json';
 import { PALETTES } from '../src/lib/palette';
 
 const ICON_SIZES = [192, 512];

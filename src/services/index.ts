@@ -1,45 +1,47 @@
 import { announce } from './announcer';
-import { createApi, type Api } from './api';
+import { createApi } from './api';
+import { createAudioService } from './audio';
+import { createCameraService } from './camera';
 import { createCatalogueCopy } from './catalogue-copy';
-import type { CatalogueCopy } from './catalogue-copy/types';
-import { createGuidingServices, type GuidingServices } from './guiding';
-import { createLinks, type Links } from './links';
-import { createListeningServices, type ListeningServices } from './listening';
+import { createDeviceVoice } from './device-voice';
+import { enterFullScreen } from './full-screen';
+import { createGyroscopeService } from './gyroscope';
+import { createHandsFree } from './hands-free';
+import { createLinks } from './links';
+import { download } from './media-cache/download';
+import { createMediaFiles } from './media-cache/files';
+import { createOrientationService } from './orientation';
+import { loadPanoramaPage } from './panorama-page';
+import { clearShownPictures } from './picture-cache';
 import { createPositionService } from './position';
-import type { PositionService } from './position/types';
-import { createSensingServices, type SensingServices } from './sensing';
-import { createSharingServices, type SharingServices } from './sharing';
-import { createStorage, type Storage } from './storage';
-import { createWatchingServices, type WatchingServices } from './watching';
+import { shareText } from './share';
+import { createSpeechService } from './speech';
+import { createStorage } from './storage';
 
 /** Everything that reaches outside the app. An entry point hands these to `<Root>`. */
-export type Services = {
-  api: Api;
-  catalogueCopy: CatalogueCopy;
-  storage: Storage;
-  position: PositionService;
-  links: Links;
-  announce(message: string): void;
-  mapToken: string | undefined;
-} & ListeningServices &
-  SensingServices &
-  WatchingServices &
-  GuidingServices &
-  SharingServices;
+export type Services = ReturnType<typeof createServices>;
 
-export function createServices(): Services {
+export function createServices() {
   return {
-    api: createApi(process.env.EXPO_PUBLIC_API_URL || globalThis.location?.origin),
-    catalogueCopy: createCatalogueCopy(),
-    storage: createStorage(),
-    position: createPositionService(),
-    links: createLinks(),
     announce,
+    api: createApi(process.env.EXPO_PUBLIC_API_URL || globalThis.location?.origin),
+    audio: createAudioService(),
+    camera: createCameraService(),
+    catalogueCopy: createCatalogueCopy(),
+    clearShownPictures,
+    deviceVoice: createDeviceVoice(),
+    download,
+    enterFullScreen,
+    gyroscope: createGyroscopeService(),
+    handsFree: createHandsFree(),
+    links: createLinks(),
+    loadPanoramaPage,
     mapToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
-    ...createListeningServices(),
-    ...createSensingServices(),
-    ...createWatchingServices(),
-    ...createGuidingServices(),
-    ...createSharingServices(),
+    mediaFiles: createMediaFiles(),
+    orientation: createOrientationService(),
+    position: createPositionService(),
+    shareText,
+    speech: createSpeechService(),
+    storage: createStorage(),
   };
 }

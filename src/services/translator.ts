@@ -1,12 +1,15 @@
 import { createInstance } from 'i18next';
 import type { Language } from '@/lib/vocabulary';
-import { en, ko } from './strings';
+import en from '@/locales/en.json';
+import ko from '@/locales/ko.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
   }
 }
+
+export const TRANSLATIONS = { en, ko };
 
 export function createTranslator(language: Language) {
   const translator = createInstance();

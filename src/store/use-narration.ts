@@ -6,7 +6,7 @@ import { cueIndexAt, type Cue } from '@/lib/transcript';
 import type { Sound, SoundOptions, SoundState, SoundStatus } from '@/services/audio/types';
 import { playRecording } from '@/services/narration/play-recording';
 import { speakTranscript } from '@/services/narration/speak-transcript';
-import * as strings from '@/services/strings';
+import { TRANSLATIONS } from '@/services/translator';
 import { defineStore, hookFor } from './define-store';
 import { persist, storedFields } from './persistence';
 import { mediaCacheStore } from './use-media-cache';
@@ -88,7 +88,7 @@ const narrationStore = defineStore<NarrationState>((set, get, services) => {
     }
     // A file that cannot be cached now is tried again at the next play.
     if (status === 'playing') void Promise.allSettled(listTrackPaths(activeTrack).map((path) => cache.keep(path)));
-    if (status === 'failed') services.announce(strings[activeTrack.language].narration.unavailable);
+    if (status === 'failed') services.announce(TRANSLATIONS[activeTrack.language].narration.unavailable);
   }
 
   function closeSound() {
@@ -121,7 +121,7 @@ const narrationStore = defineStore<NarrationState>((set, get, services) => {
       rate: get().speed,
       nowPlaying: {
         title: localized(site, 'name', language),
-        artist: strings[language].app.name,
+        artist: TRANSLATIONS[language].app.name,
         artworkUrl: services.api.publicUrl(site.thumbnailPath ?? site.photoPath),
       },
       onStatus: (status) => handleStatus(track, status),

@@ -4,7 +4,8 @@ import { createCameraService } from '@/services/camera';
 import { setAppState } from '../support/app-state';
 import { fakePosition } from '../support/fake-services';
 import { createFacility } from '../support/nearby-fixture';
-import { moveUser, pressControl, renderAtOrigin } from '../support/render-nearby';
+import { moveUser, renderAtOrigin } from '../support/render-nearby';
+import { pressControl } from '../support/render-app';
 
 const SEOUL = { lat: 37.5665, lng: 126.978 };
 const GRANTED = { status: 'granted', canAskAgain: true };

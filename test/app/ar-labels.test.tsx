@@ -3,10 +3,10 @@ import { Magnetometer } from 'expo-sensors';
 import { Dimensions, StyleSheet, View } from 'react-native';
 import { getPointsPerDegree } from '@/lib/label-layout';
 import { createOrientationService } from '@/services/orientation';
-import { fakeCamera } from '../support/fake-sensing';
+import { fakeCamera } from '../support/fake-sensors';
 import { createFacility, createSite, offsetOrigin } from '../support/nearby-fixture';
-import { settle } from '../support/render-app';
-import { moveUser, pressControl, renderAtOrigin } from '../support/render-nearby';
+import { pressControl, settle } from '../support/render-app';
+import { moveUser, renderAtOrigin } from '../support/render-nearby';
 import { emitSensorEvents } from '../support/sensor-events';
 
 const mockOnCommit = jest.fn();

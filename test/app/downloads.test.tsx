@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Image } from 'expo-image';
 import { CACHE_CAP_BYTES } from '@/lib/cache-policy';
-import { fakeDownload } from '../support/fake-listening';
+import { fakeDownload } from '../support/fake-media';
 import { fakeApi, fakeStorage } from '../support/fake-services';
 import { inventSite } from '../support/fixture-catalogue';
 import { pressControl, settle } from '../support/render-app';

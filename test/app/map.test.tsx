@@ -1,6 +1,6 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { setAppState } from '../support/app-state';
 import { fakePosition } from '../support/fake-services';
 import { renderApp, settle } from '../support/render-app';
 
@@ -66,16 +66,9 @@ test('the dot shows only on the island', async () => {
 test('the position is not followed in the background', async () => {
   const position = fakePosition(ON_ISLAND);
   await renderApp('/', { position });
-  async function become(state) {
-    AppState.currentState = state;
-    act(() =>
-      AppState.addEventListener.mock.calls.forEach(([event, listener]) => event === 'change' && listener(state)),
-    );
-    await settle();
-  }
-  await become('background');
+  await setAppState('background');
   expect(position.watchers.size).toBe(0);
-  await become('active');
+  await setAppState('active');
   expect(position.watchers.size).toBe(1);
 });
 

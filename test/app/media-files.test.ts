@@ -1,6 +1,6 @@
 import { createMediaCache } from '@/services/media-cache';
 import { createMediaFiles } from '@/services/media-cache/files';
-import { fakeDownload } from '../support/fake-listening';
+import { fakeDownload } from '../support/fake-media';
 import { fakeApi, fakeStorage } from '../support/fake-services';
 
 const PATH = 'media/lantern-cape/narration.m4a';

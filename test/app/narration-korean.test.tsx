@@ -1,16 +1,15 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { fakeDeviceVoice } from '../support/fake-listening';
+import { fakeDeviceVoice } from '../support/fake-media';
 import { fakeStorage } from '../support/fake-services';
 import {
   createNarrationBackend,
   disconnectBackend,
   getLastSound,
-  pressButton,
   relaunchPlayer,
   renderPlayer,
   SENTENCES,
 } from '../support/narration-fixture';
-import { settle } from '../support/render-app';
+import { pressControl, settle } from '../support/render-app';
 
 const PLAY_LABEL = '해설 재생';
 const PAUSE_LABEL = '해설 일시 정지';
@@ -29,7 +28,7 @@ const emitUtteranceEvent = ({ deviceVoice }, handlerName) =>
 
 async function startSpeaking() {
   const services = await renderInKorean();
-  await pressButton(PLAY_LABEL);
+  await pressControl(PLAY_LABEL);
   await emitUtteranceEvent(services, 'onStart');
   return services;
 }
@@ -57,8 +56,8 @@ describe('with a Korean device voice', () => {
 
   test('the skip buttons move by one sentence', async () => {
     const services = await startSpeaking();
-    await pressButton('다음 문장');
-    await pressButton('이전 문장');
+    await pressControl('다음 문장');
+    await pressControl('이전 문장');
     expect(getSpokenTexts(services)).toEqual([SENTENCES.ko[0], SENTENCES.ko[1], SENTENCES.ko[0]]);
   });
 
@@ -77,7 +76,7 @@ describe('with a Korean device voice', () => {
 
   test('a speed change applies to the current sentence', async () => {
     const { deviceVoice } = await startSpeaking();
-    await pressButton(/1.25배속으로 바꾸기/);
+    await pressControl(/1.25배속으로 바꾸기/);
     expect(deviceVoice.speak).toHaveBeenLastCalledWith(SENTENCES.ko[0], expect.objectContaining({ rate: 1.25 }));
   });
 
@@ -86,10 +85,10 @@ describe('with a Korean device voice', () => {
     'after a pause and %s, play repeats the sentence',
     async (handlerName) => {
       const services = await startSpeaking();
-      await pressButton(PAUSE_LABEL);
+      await pressControl(PAUSE_LABEL);
       expect(services.deviceVoice.stop).toHaveBeenCalledTimes(1);
       await emitUtteranceEvent(services, handlerName);
-      await pressButton(PLAY_LABEL);
+      await pressControl(PLAY_LABEL);
       expect(getSpokenTexts(services)).toEqual([SENTENCES.ko[0], SENTENCES.ko[0]]);
     },
   );
@@ -98,7 +97,7 @@ describe('with a Korean device voice', () => {
     const backend = createNarrationBackend();
     disconnectBackend(backend);
     const services = await relaunchPlayer(await startSpeaking(), { ...backend, deviceVoice: fakeDeviceVoice(true) });
-    await pressButton(PLAY_LABEL);
+    await pressControl(PLAY_LABEL);
     expect(getSpokenTexts(services)).toEqual([SENTENCES.ko[0]]);
   });
 
@@ -111,7 +110,7 @@ describe('with a Korean device voice', () => {
 
   test('a voice that never starts falls back to the English audio', async () => {
     const services = await renderInKorean();
-    await pressButton(PLAY_LABEL);
+    await pressControl(PLAY_LABEL);
     await settle(9000);
     expect(getLastSound(services).uri).toContain('narration.en.');
   });
@@ -120,14 +119,14 @@ describe('with a Korean device voice', () => {
 test('a device with no Korean voice gets the Korean text and the English audio', async () => {
   const services = await renderInKorean({ deviceVoice: fakeDeviceVoice(false) });
   expect(screen.getByText(ENGLISH_AUDIO_NOTICE)).toBeTruthy();
-  await pressButton(SENTENCES.ko[1]);
+  await pressControl(SENTENCES.ko[1]);
   expect(getLastSound(services)).toMatchObject({ uri: expect.stringContaining('narration.en.'), positionS: 20 });
 });
 
 test('a Korean recording replaces the device voice, and shows its credit', async () => {
   const services = await renderInKorean(createNarrationBackend({ hasKoreanRecording: true }));
   expect(screen.getByText('해설 김예시')).toBeTruthy();
-  await pressButton(PLAY_LABEL);
+  await pressControl(PLAY_LABEL);
   expect(getLastSound(services).uri).toContain('narration.ko.');
   expect(services.deviceVoice.speak).not.toHaveBeenCalled();
 });

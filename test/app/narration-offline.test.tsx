@@ -6,14 +6,13 @@ import {
   createNarrationBackend,
   disconnectBackend,
   getLastSound,
-  pressButton,
   relaunchPlayer,
   renderPlayer,
   SENTENCES,
   startPlayback,
   STATUS_INTERVAL_MS,
 } from '../support/narration-fixture';
-import { settle } from '../support/render-app';
+import { pressControl, settle } from '../support/render-app';
 
 const CACHED_URI = expect.stringMatching(/^file:\/\/\/kept\//);
 const STREAM_URI = expect.stringMatching(/^file:\/\/\/fixture\//);
@@ -35,7 +34,7 @@ async function relaunchAfterFirstPlay(overrides = {}) {
 describe('caching', () => {
   test('the first play streams before anything is cached', async () => {
     const services = await renderPlayer();
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     expect(getLastSound(services).uri).toEqual(STREAM_URI);
     expect(screen.queryByText(/Saved for offline/)).toBeNull();
     await settle(STATUS_INTERVAL_MS);
@@ -44,7 +43,7 @@ describe('caching', () => {
 
   test('after one play, the audio and the transcript are available offline', async () => {
     const services = await relaunchAfterFirstPlay(createOfflineBackend().backend);
-    await pressButton(SENTENCES.en[1]);
+    await pressControl(SENTENCES.en[1]);
     expect(getLastSound(services)).toMatchObject({ uri: CACHED_URI, state: 'playing', positionS: 20 });
   });
 
@@ -58,7 +57,7 @@ describe('caching', () => {
     const services = await renderPlayer();
     await startPlayback();
     disconnectBackend(services);
-    await pressButton(SENTENCES.en[2]);
+    await pressControl(SENTENCES.en[2]);
     expect(services.audio.sounds).toMatchObject([{ uri: CACHED_URI, state: 'playing', positionS: 40 }]);
   });
 
@@ -83,17 +82,17 @@ describe('caching', () => {
     const services = await renderPlayer();
     services.mediaFiles.write = () => Promise.reject(new Error('ENOSPC'));
     await startPlayback();
-    await pressButton('Forward 10 seconds');
+    await pressControl('Forward 10 seconds');
     expect(getLastSound(services)).toMatchObject({ uri: STREAM_URI, state: 'playing' });
     expect(screen.queryByText(/Saved for offline/)).toBeNull();
   });
 
   test('a failed download is retried at the next play', async () => {
     const services = await renderPlayer();
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     const reconnectBackend = disconnectBackend(services);
     await settle(STATUS_INTERVAL_MS);
-    await pressButton('Pause narration');
+    await pressControl('Pause narration');
     reconnectBackend();
     await startPlayback();
     expect(screen.getByText(/Saved for offline/)).toBeTruthy();
@@ -130,7 +129,7 @@ describe('signed URLs', () => {
 
   test('an expired URL is replaced, and playback continues at the same position', async () => {
     const services = await renderWithoutCaching();
-    await pressButton(SENTENCES.en[1]);
+    await pressControl(SENTENCES.en[1]);
     await failSource(services);
     expect(getLastSound(services)).toMatchObject({
       uri: 'https://guide.example/audio?signature=2',
@@ -142,11 +141,11 @@ describe('signed URLs', () => {
   test('a seek after a long pause gets a new URL', async () => {
     const services = await renderWithoutCaching();
     await startPlayback();
-    await pressButton('Pause narration');
+    await pressControl('Pause narration');
     const expiredUri = getLastSound(services).uri;
-    await pressButton('Forward 10 seconds');
+    await pressControl('Forward 10 seconds');
     await failSource(services);
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     expect(getLastSound(services)).toMatchObject({ state: 'playing', positionS: 10.25 });
     expect(getLastSound(services).uri).not.toBe(expiredUri);
   });
@@ -161,7 +160,7 @@ describe('signed URLs', () => {
   test('a URL is requested again only once', async () => {
     const services = await renderWithoutCaching();
     services.audio.outcome = () => 'failed';
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     await settle(5000);
     expect(services.api.signedUrl).toHaveBeenCalledTimes(2);
     expect(screen.getByText(OFFLINE_MESSAGE)).toBeTruthy();
@@ -172,8 +171,8 @@ describe('signed URLs', () => {
     services.api.signedUrl.mockImplementation(
       () => new Promise((resolve) => setTimeout(resolve, 2000, { url: 'late' })),
     );
-    await pressButton('Play narration');
-    await pressButton('Pause narration');
+    await pressControl('Play narration');
+    await pressControl('Pause narration');
     await settle(5000);
     expect(services.audio.sounds).toEqual([]);
   });
@@ -182,7 +181,7 @@ describe('signed URLs', () => {
 describe('with no connection and nothing cached', () => {
   test('the message is shown and announced', async () => {
     const { announce } = await renderPlayer(createOfflineBackend().backend);
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     expect(screen.getByText(OFFLINE_MESSAGE)).toBeTruthy();
     expect(announce.mock.calls).toEqual([[OFFLINE_MESSAGE]]);
   });
@@ -190,9 +189,9 @@ describe('with no connection and nothing cached', () => {
   test('Retry loads the audio and the transcript once the connection is back', async () => {
     const { backend, reconnectBackend } = createOfflineBackend();
     const services = await renderPlayer(backend);
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     reconnectBackend();
-    await pressButton('Retry');
+    await pressControl('Retry');
     await settle(STATUS_INTERVAL_MS);
     expect(getLastSound(services).state).toBe('playing');
     expect(screen.getByText(SENTENCES.en[0])).toBeTruthy();
@@ -203,7 +202,7 @@ describe('with no connection and nothing cached', () => {
     const { audio } = await renderPlayer(backend);
     expect(screen.getByText('Transcript unavailable offline')).toBeTruthy();
     reconnectBackend();
-    await pressButton('Retry');
+    await pressControl('Retry');
     expect(screen.getByText(SENTENCES.en[0])).toBeTruthy();
     expect(audio.sounds).toEqual([]);
   });
@@ -211,7 +210,7 @@ describe('with no connection and nothing cached', () => {
   test('a stream that never starts times out', async () => {
     const { audio } = await renderPlayer();
     audio.outcome = () => 'waiting';
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     await settle(1000);
     expect(screen.getByLabelText('Loading…')).toBeTruthy();
     await settle(24_000);

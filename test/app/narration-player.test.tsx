@@ -6,13 +6,12 @@ import { fakeCatalogueCopy, fakeStorage } from '../support/fake-services';
 import {
   createNarrationBackend,
   getLastSound,
-  pressButton,
   relaunchPlayer,
   renderPlayer,
   SENTENCES,
   startPlayback,
 } from '../support/narration-fixture';
-import { settle } from '../support/render-app';
+import { pressControl, settle } from '../support/render-app';
 
 const getSeekBar = () => screen.getByRole('adjustable', { name: 'Narration position' });
 const adjustSeekBar = (actionName) => fireEvent(getSeekBar(), 'accessibilityAction', { nativeEvent: { actionName } });
@@ -57,11 +56,11 @@ describe('player', () => {
 
   test('skips by 10 seconds, and not past the start', async () => {
     const services = await renderPlayer();
-    await pressButton('Play narration');
-    await pressButton('Forward 10 seconds');
+    await pressControl('Play narration');
+    await pressControl('Forward 10 seconds');
     expect(getLastSound(services).positionS).toBe(10);
-    await pressButton('Back 10 seconds');
-    await pressButton('Back 10 seconds');
+    await pressControl('Back 10 seconds');
+    await pressControl('Back 10 seconds');
     expect(getLastSound(services).positionS).toBe(0);
   });
 
@@ -87,16 +86,16 @@ describe('speed', () => {
   test('one tap switches between 1× and 1.25×', async () => {
     const services = await renderPlayer();
     await startPlayback();
-    await pressButton('Speed 1×. Switch to 1.25×');
+    await pressControl('Speed 1×. Switch to 1.25×');
     expect(getLastSound(services).rate).toBe(1.25);
-    await pressButton('Speed 1.25×. Switch to 1×');
+    await pressControl('Speed 1.25×. Switch to 1×');
     expect(getLastSound(services).rate).toBe(1);
   });
 
   test.each([0.75, 1.5, 2])('%s× is one step further', async (speed) => {
     const services = await renderPlayer();
     await startPlayback();
-    await pressButton('More speeds');
+    await pressControl('More speeds');
     fireEvent.press(screen.getByRole('radio', { name: `${speed}×` }));
     expect(getLastSound(services).rate).toBe(speed);
   });
@@ -104,15 +103,15 @@ describe('speed', () => {
   test('choosing 1.25× while paused stays paused', async () => {
     const services = await renderPlayer();
     await startPlayback();
-    await pressButton('Pause narration');
-    await pressButton(/Switch to 1.25×/);
+    await pressControl('Pause narration');
+    await pressControl(/Switch to 1.25×/);
     await settle(1000);
     expect(getLastSound(services)).toMatchObject({ state: 'paused', rate: 1.25 });
   });
 
   test('persists across launches', async () => {
     const firstLaunch = await renderPlayer();
-    await pressButton(/Switch to 1.25×/);
+    await pressControl(/Switch to 1.25×/);
     const services = await relaunchPlayer(firstLaunch);
     await startPlayback();
     expect(getLastSound(services).rate).toBe(1.25);
@@ -122,8 +121,8 @@ describe('speed', () => {
 describe('seek bar', () => {
   test('a screen reader moves the audio from 0:30 to 0:40 without touch events', async () => {
     const services = await renderPlayer();
-    await pressButton(SENTENCES.en[1]);
-    await pressButton('Forward 10 seconds');
+    await pressControl(SENTENCES.en[1]);
+    await pressControl('Forward 10 seconds');
     adjustSeekBar('increment');
     expect(getLastSound(services).positionS).toBe(40);
     expect(getSeekBar()).toHaveAccessibilityValue({ text: '40 seconds of 1 minute 0 seconds' });
@@ -131,7 +130,7 @@ describe('seek bar', () => {
 
   test('a drag seeks only on release', async () => {
     const services = await renderPlayer();
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     const getSliderProps = () => screen.UNSAFE_getByType('Slider').props;
     act(() => getSliderProps().onSlidingStart(0));
     act(() => getSliderProps().onValueChange(45));
@@ -155,44 +154,44 @@ describe('seek bar', () => {
 describe('resuming', () => {
   test('continues from the paused position after a relaunch', async () => {
     const firstLaunch = await renderPlayer();
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     await settle(8000);
-    await pressButton('Pause narration');
+    await pressControl('Pause narration');
     const services = await relaunchPlayer(firstLaunch);
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     expect(getLastSound(services).positionS).toBe(8);
   });
 
   test('replays at most 3 seconds after the app is killed during playback', async () => {
     const firstLaunch = await renderPlayer();
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     await settle(20_000);
     const services = await relaunchPlayer(firstLaunch);
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     expect(getLastSound(services).positionS).toBe(18);
   });
 
   test('starts from 0 after the narration has ended', async () => {
     const services = await renderPlayer();
-    await pressButton(SENTENCES.en[2]);
+    await pressControl(SENTENCES.en[2]);
     await settle(21_000);
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     expect(services.audio.sounds).toMatchObject([{ state: 'closed' }, { positionS: 0 }]);
   });
 
   test('starts from 0 when the recording has changed', async () => {
     const firstLaunch = await renderPlayer();
-    await pressButton(SENTENCES.en[1]);
+    await pressControl(SENTENCES.en[1]);
     const backend = createNarrationBackend({ englishAudio: 'New audio' });
     const services = await relaunchPlayer(firstLaunch, { ...backend, catalogueCopy: fakeCatalogueCopy() });
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     expect(getLastSound(services).positionS).toBe(0);
   });
 
   test('falls back to the defaults when stored values are corrupt', async () => {
     const storage = fakeStorage({ 'narration.speed': '9', 'narration.bookmarks': '{"lantern-cape":' });
     const services = await renderPlayer({ storage });
-    await pressButton('Play narration');
+    await pressControl('Play narration');
     expect(getLastSound(services)).toMatchObject({ rate: 1, positionS: 0 });
   });
 });
@@ -205,7 +204,7 @@ describe('transcript', () => {
 
   test('plays from the sentence that is tapped', async () => {
     const services = await renderPlayer();
-    await pressButton(SENTENCES.en[2]);
+    await pressControl(SENTENCES.en[2]);
     expect(getLastSound(services)).toMatchObject({ state: 'playing', positionS: 40 });
   });
 
@@ -232,7 +231,7 @@ describe('mini-player', () => {
     await renderPlayer();
     await startPlayback();
     await navigateTo('/explore');
-    await pressButton('Open the narration of Lantern Cape');
+    await pressControl('Open the narration of Lantern Cape');
     expect(screen).toHavePathnameWithParams('/site/lantern-cape?tab=media');
   });
 
@@ -240,7 +239,7 @@ describe('mini-player', () => {
     const services = await renderPlayer();
     await startPlayback();
     await navigateTo('/explore');
-    await pressButton('Close narration');
+    await pressControl('Close narration');
     expect(getLastSound(services).state).toBe('closed');
     expect(queryMiniPlayer()).toBeNull();
   });

@@ -9,8 +9,8 @@ import {
   offsetOrigin,
   SEOGWIPO,
 } from '../support/nearby-fixture';
-import { settle } from '../support/render-app';
-import { moveUser, pressControl, renderAtOrigin } from '../support/render-nearby';
+import { pressControl, settle } from '../support/render-app';
+import { moveUser, renderAtOrigin } from '../support/render-nearby';
 
 const SEOGWIPO_NOTICE = 'Our list of public toilets does not cover Seogwipo.';
 

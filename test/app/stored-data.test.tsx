@@ -12,7 +12,7 @@ import { useNarration } from '@/store/use-narration';
 import { useNeedsChoice } from '@/store/use-needs';
 import { useSettings } from '@/store/use-settings';
 import { useTrip } from '@/store/use-trip';
-import { fakeMediaFiles } from '../support/fake-listening';
+import { fakeMediaFiles } from '../support/fake-media';
 import { fakeCatalogueCopy, fakeServices, fakeStorage } from '../support/fake-services';
 // Frozen: installed apps hold this data. If a change breaks these tests, write a migration and keep the sample as it is.
 import sample from '../support/stored-format-1.json';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { BUFFERING_TIMEOUT_MS } from '@/store/video-playback';
-import { disconnectBackend, getLastSound, pressButton, startPlayback } from '../support/narration-fixture';
-import { settle } from '../support/render-app';
+import { disconnectBackend, getLastSound, startPlayback } from '../support/narration-fixture';
+import { pressControl, settle } from '../support/render-app';
 import { setAppState } from '../support/app-state';
 import { docentDriver, panoramaDriver, renderMediaTab, startVideo, URL_LIFETIME_MS } from '../support/video-fixture';
 
@@ -21,7 +21,7 @@ describe.each([docentDriver, panoramaDriver])('$label', (driver) => {
   });
 
   test('is unavailable after the timeout when the player never answers', async () => {
-    await pressButton(driver.label);
+    await pressControl(driver.label);
     await settle(BUFFERING_TIMEOUT_MS - 1);
     expect(queryErrorMessage()).toBeNull();
     await settle(1);
@@ -38,10 +38,10 @@ describe.each([docentDriver, panoramaDriver])('$label', (driver) => {
 
   test('plays on Retry once the connection is back', async () => {
     const reconnect = disconnectBackend(services);
-    await pressButton(driver.label);
+    await pressControl(driver.label);
     expect(queryErrorMessage()).toBeTruthy();
     reconnect();
-    await pressButton('Retry');
+    await pressControl('Retry');
     await driver.emitLoaded();
     expect(driver.isPlaying()).toBe(true);
   });
@@ -66,7 +66,7 @@ describe.each([docentDriver, panoramaDriver])('$label', (driver) => {
   });
 
   test('retries only once', async () => {
-    await pressButton(driver.label);
+    await pressControl(driver.label);
     await driver.emitError();
     await driver.emitError();
     expect(services.api.signedUrl).toHaveBeenCalledTimes(2);

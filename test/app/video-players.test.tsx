@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { fakeStorage } from '../support/fake-services';
-import { disconnectBackend, getLastSound, pressButton, startPlayback } from '../support/narration-fixture';
-import { settle } from '../support/render-app';
+import { disconnectBackend, getLastSound, startPlayback } from '../support/narration-fixture';
+import { pressControl, settle } from '../support/render-app';
 import { CAPTIONS, docentDriver, panoramaDriver, renderMediaTab, startVideo } from '../support/video-fixture';
 
 describe('the video cards', () => {
@@ -25,8 +25,8 @@ describe('the video cards', () => {
 
   test('offer both videos as text without loading either', async () => {
     const { api, loadPanoramaPage } = await renderMediaTab();
-    await pressButton('Read a description');
-    await pressButton('Read the video as text');
+    await pressControl('Read a description');
+    await pressControl('Read the video as text');
     expect(screen.getByText('North: the sea at 1.5 km.')).toBeTruthy();
     expect(screen.getByText(CAPTIONS.en.join(' '))).toBeTruthy();
     expect(api.signedUrl).not.toHaveBeenCalled();
@@ -75,18 +75,18 @@ describe('the docent player', () => {
 
   test('reloads failed captions on Retry', async () => {
     const reconnect = disconnectBackend(await renderMediaTab());
-    await pressButton('Docent video');
+    await pressControl('Docent video');
     expect(screen.getByText('Captions unavailable offline')).toBeTruthy();
     reconnect();
-    await pressButton('Retry');
+    await pressControl('Retry');
     expect(screen.getByRole('button', { name: CAPTIONS.en[0] })).toBeTruthy();
   });
 
   test('plays from a sentence of the transcript', async () => {
     await renderMediaTab();
     await startVideo(docentDriver);
-    await pressButton('Pause video');
-    await pressButton(CAPTIONS.en[1]);
+    await pressControl('Pause video');
+    await pressControl(CAPTIONS.en[1]);
     expect(docentDriver.getPlayer()).toMatchObject({ currentTime: 20, playing: true });
   });
 
@@ -95,7 +95,7 @@ describe('the docent player', () => {
     await startVideo(docentDriver);
     docentDriver.getPlayer().currentTime = 40;
     await docentDriver.emitEvent('playToEnd');
-    await pressButton('Play video');
+    await pressControl('Play video');
     expect(docentDriver.getPlayer()).toMatchObject({ currentTime: 0, playing: true });
   });
 
@@ -103,7 +103,7 @@ describe('the docent player', () => {
     await renderMediaTab();
     await startVideo(docentDriver);
     const player = docentDriver.getPlayer();
-    await pressButton('Full screen');
+    await pressControl('Full screen');
     expect(docentDriver.getPlayer()).toBe(player);
     expect(screen.getByTestId('caption')).toHaveTextContent(CAPTIONS.en[0]);
   });
@@ -112,7 +112,7 @@ describe('the docent player', () => {
     const exitFullScreen = jest.fn();
     await renderMediaTab({ enterFullScreen: () => exitFullScreen });
     await startVideo(docentDriver);
-    await pressButton('Full screen');
+    await pressControl('Full screen');
     fireEvent(screen.getByRole('button', { name: 'Exit full screen' }), 'requestClose');
     expect(exitFullScreen).toHaveBeenCalledTimes(1);
     expect(docentDriver.isPlaying()).toBe(true);
@@ -122,7 +122,7 @@ describe('the docent player', () => {
     const services = await renderMediaTab();
     await startVideo(docentDriver);
     const player = docentDriver.getPlayer();
-    await pressButton('Close');
+    await pressControl('Close');
     expect(player.released).toBe(true);
     await startPlayback();
     expect(getLastSound(services).state).toBe('playing');
@@ -155,7 +155,7 @@ describe('the 360° player', () => {
     const { api } = await renderMediaTab();
     const signedUrl = { url: 'https://guide.example/late.mp4', expiresAt: '2100-01-01T00:00:00Z' };
     api.signedUrl.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000, signedUrl)));
-    await pressButton(panoramaDriver.label);
+    await pressControl(panoramaDriver.label);
     await panoramaDriver.emitEvent({ type: 'ready' });
     await settle(1000);
     expect(panoramaDriver.getCommands('load')).toMatchObject([{ url: signedUrl.url }]);
@@ -163,7 +163,7 @@ describe('the 360° player', () => {
 
   test('ignores malformed messages from the page', async () => {
     await renderMediaTab();
-    await pressButton(panoramaDriver.label);
+    await pressControl(panoramaDriver.label);
     for (const event of [null, 'loaded', { type: 'unknown' }, { type: 'status' }])
       await panoramaDriver.emitEvent(event);
     expect(screen.getByLabelText('Video position')).toBeDisabled();
@@ -181,7 +181,7 @@ describe('the 360° player', () => {
 
   test('does not blame the connection when WebGL is unavailable', async () => {
     await renderMediaTab();
-    await pressButton(panoramaDriver.label);
+    await pressControl(panoramaDriver.label);
     await panoramaDriver.emitEvent({ type: 'unsupported' });
     expect(screen.getByText('This device cannot draw 360° video')).toBeTruthy();
   });
@@ -217,7 +217,7 @@ describe('the 360° player', () => {
 
   test.each([
     ['switching off', toggleGyroscope],
-    ['closing', () => pressButton('Close')],
+    ['closing', () => pressControl('Close')],
   ])('stops the gyroscope on %s', async (_name, stop) => {
     const { gyroscope } = await renderMediaTab();
     await startVideo(panoramaDriver);

@@ -4,8 +4,7 @@ import { Platform } from 'react-native';
 import { createSpeechService } from '@/services/speech';
 import { setAppState } from '../support/app-state';
 import { fakeStorage } from '../support/fake-services';
-import { renderApp, settle } from '../support/render-app';
-import { pressControl } from '../support/render-nearby';
+import { pressControl, renderApp, settle } from '../support/render-app';
 
 const MICROPHONE = 'Search by voice';
 const GRANTED = { status: 'granted', canAskAgain: true };

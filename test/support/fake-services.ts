@@ -1,8 +1,5 @@
-import { fakeGuiding } from './fake-guiding';
-import { fakeListening } from './fake-listening';
-import { fakeSensing } from './fake-sensing';
-import { fakeSharing } from './fake-sharing';
-import { fakeWatching } from './fake-watching';
+import { fakeAudio, fakeDeviceVoice, fakeDownload, fakeMediaFiles } from './fake-media';
+import { fakeCamera, fakeOrientation, fakeSpeech } from './fake-sensors';
 import { fixtureCatalogue } from './fixture-catalogue';
 
 export function fakeStorage(entries = {}) {
@@ -58,6 +55,20 @@ export function fakeCatalogueCopy(text?: string) {
   return copy;
 }
 
+function createFakeHandsFree() {
+  const handsFree = {
+    hasWakeLock: false,
+    speak: jest.fn(async (_text, _language) => {}),
+    stopSpeech: jest.fn(),
+    vibrate: jest.fn(),
+    acquireWakeLock() {
+      handsFree.hasWakeLock = true;
+      return () => void (handsFree.hasWakeLock = false);
+    },
+  };
+  return handsFree;
+}
+
 export const fakeServices = (overrides = {}) => ({
   api: fakeApi(),
   catalogueCopy: fakeCatalogueCopy(),
@@ -66,10 +77,18 @@ export const fakeServices = (overrides = {}) => ({
   links: { dial: jest.fn(async () => {}), openMaps: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
   announce: jest.fn(),
   mapToken: 'pk.invented',
-  ...fakeListening(),
-  ...fakeSensing(),
-  ...fakeWatching(),
-  ...fakeGuiding(),
-  ...fakeSharing(),
+  audio: fakeAudio(),
+  deviceVoice: fakeDeviceVoice(),
+  download: fakeDownload(),
+  mediaFiles: fakeMediaFiles(),
+  camera: fakeCamera(),
+  orientation: fakeOrientation(),
+  gyroscope: fakeOrientation(),
+  speech: fakeSpeech(),
+  handsFree: createFakeHandsFree(),
+  enterFullScreen: jest.fn((_onExit) => jest.fn()),
+  loadPanoramaPage: jest.fn(async () => '<!doctype html>'),
+  shareText: jest.fn(async (_text) => 'offered'),
+  clearShownPictures: jest.fn(async () => {}),
   ...overrides,
 });

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { writeVtt } from '@/lib/transcript';
-import { fakeDownload, hashedPath } from './fake-listening';
+import { fakeDownload, hashedPath } from './fake-media';
 import { fakeApi } from './fake-services';
 import { fixtureCatalogue } from './fixture-catalogue';
-import { renderApp, settle } from './render-app';
+import { pressControl, renderApp, settle } from './render-app';
 
 /** Each sentence lasts 20 s. */
 export const SENTENCES = {
@@ -63,13 +63,8 @@ export function disconnectBackend({ api, download }) {
   return () => mocks.forEach((mock, index) => mock.mockImplementation(implementations[index]));
 }
 
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
-}
-
 export async function startPlayback() {
-  await pressButton('Play narration');
+  await pressControl('Play narration');
   await settle(STATUS_INTERVAL_MS);
 }
 

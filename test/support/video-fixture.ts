@@ -1,10 +1,9 @@
 import { act, screen } from 'expo-router/testing-library';
 import { writeVtt } from '@/lib/transcript';
-import { fakeDownload } from './fake-listening';
+import { fakeDownload } from './fake-media';
 import { fakeApi } from './fake-services';
 import { fixtureCatalogue } from './fixture-catalogue';
-import { pressButton } from './narration-fixture';
-import { renderApp, settle } from './render-app';
+import { pressControl, renderApp, settle } from './render-app';
 
 /** Each cue lasts 20 s. */
 export const CAPTIONS = {
@@ -80,6 +79,6 @@ export const panoramaDriver = {
 };
 
 export async function startVideo(driver) {
-  await pressButton(driver.label);
+  await pressControl(driver.label);
   await driver.emitLoaded();
 }

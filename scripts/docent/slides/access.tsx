@@ -1,6 +1,6 @@
 import * as lucide from 'lucide-static';
-import en from '../../../locales/core/en.json';
-import ko from '../../../locales/core/ko.json';
+import en from '../../../locales/en.json';
+import ko from '../../../locales/ko.json';
 import { FEATURES, type Feature } from '../../../src/lib/vocabulary';
 import type { Hazard } from '../facts';
 import { capitalise, HAZARD_NOUNS, type Status } from '../sentences';

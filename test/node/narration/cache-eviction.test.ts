@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { entryName, entryNamed } from '@/lib/cache-policy';
 import { createMediaCache } from '@/services/media-cache';
-import { downloaded, fakeMediaFiles, hashedPath } from '../../support/fake-listening';
+import { downloaded, fakeMediaFiles, hashedPath } from '../../support/fake-media';
 import { fakeApi, fakeStorage } from '../../support/fake-services';
 import { holds } from '../../support/property';
 

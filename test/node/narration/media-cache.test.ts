@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createMediaCache } from '@/services/media-cache';
 import { download } from '@/services/media-cache/download';
-import { fakeMediaFiles, hashedPath } from '../../support/fake-listening';
+import { fakeMediaFiles, hashedPath } from '../../support/fake-media';
 import { fakeStorage } from '../../support/fake-services';
 
 jest.mock('expo-crypto', () => ({

@@ -74,10 +74,3 @@ export const fakeDeviceVoice = (isAvailable = false) => ({
   speak: jest.fn(),
   stop: jest.fn(),
 });
-
-export const fakeListening = () => ({
-  audio: fakeAudio(),
-  deviceVoice: fakeDeviceVoice(),
-  download: fakeDownload(),
-  mediaFiles: fakeMediaFiles(),
-});

@@ -32,9 +32,7 @@ export function fakeOrientation() {
 }
 
 /** Recognises nothing: a session ends when it is stopped or aborted. */
-const fakeSpeech = () =>
+export const fakeSpeech = () =>
   addPermission('undetermined', {
     startRecognition: jest.fn(({ onEnd }) => ({ stop: () => onEnd(), abort: () => onEnd() })),
   });
-
-export const fakeSensing = () => ({ camera: fakeCamera(), orientation: fakeOrientation(), speech: fakeSpeech() });

@@ -1,2 +1,0 @@
-// A host element, so that a test can read its props.
-jest.mock('expo-navigation-bar', () => ({ NavigationBar: 'NavigationBar' }));
