@@ -124,4 +124,3 @@ const darkContrast: Palette = {
 };
 
 export const PALETTES = { light, dark, lightContrast, darkContrast };
-export type ThemeName = keyof typeof PALETTES;

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCramped, useShortScreen } from '@/hooks/use-cramped';
 import { useMatchingSites, useSortedSites } from '@/hooks/use-matching-sites';
@@ -20,6 +20,9 @@ import { Heading, Text } from '../ui/text';
 import { SearchBar } from './search-bar';
 import { SiteRow } from './site-row';
 import { SortButton } from './sort-button';
+
+/** Every keystroke renders each buffered row again. FlashList buffers twice this, about two rows. */
+const DRAW_DISTANCE = 140;
 
 const renderSite = ({ item }: { item: Site }) => (
   <Column paddingHorizontal={12} paddingTop={2} paddingBottom={8}>
@@ -45,6 +48,7 @@ export function ExploreScreen({ title, note }: { title?: string; note?: string }
   const short = useShortScreen();
   const cramped = useCramped();
   const list = useRef<FlashListRef<Site>>(null);
+  const [isAtTop, setIsAtTop] = useState(true);
   const heading = title ?? t('tabs.explore');
   const count = t('explore.count', { count: sites.length });
   usePageTitle(heading);
@@ -84,6 +88,10 @@ export function ExploreScreen({ title, note }: { title?: string; note?: string }
           keyExtractor={(site) => site.id}
           renderItem={renderSite}
           CellRendererComponent={ListCell}
+          drawDistance={DRAW_DISTANCE}
+          // Otherwise a search first scrolls to wherever the top row has moved.
+          maintainVisibleContentPosition={{ disabled: isAtTop }}
+          onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
           ListHeaderComponent={headerScrolls ? header : undefined}
           ListEmptyComponent={NoMatches}
           keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import { XStack, YStack } from '@tamagui/stacks';
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -40,7 +40,8 @@ const estimateCardHeight = (poi: Poi) => (isFacility(poi) ? 330 : 200);
 
 function useShownSites() {
   const guide = useGuide();
-  const matching = useMatchingSites();
+  // Deferred, so that typing does not wait for the map to cluster.
+  const matching = useDeferredValue(useMatchingSites());
   const savedOnly = useMapFocus((state) => state.savedOnly);
   const saved = useFavourites((state) => (savedOnly ? state.favourites : null));
   return saved ? saved.flatMap(({ siteId }) => guide.site(siteId) ?? []) : matching;
