@@ -1,4 +1,6 @@
 import { lazy, Suspense } from 'react';
+import { useText } from '@/hooks/use-text';
+import { Loading } from '../../ui/empty-state';
 import type { MapCanvasProps } from './types';
 
 const MapLibreCanvas = lazy(() => import('./maplibre-canvas'));
@@ -14,8 +16,9 @@ function probeWebGl() {
 export const useHasMap = () => (hasWebGl ??= probeWebGl());
 
 export function MapCanvas(props: MapCanvasProps) {
+  const { t } = useText();
   return (
-    <Suspense>
+    <Suspense fallback={<Loading label={t('map.loading')} />}>
       <MapLibreCanvas {...props} />
     </Suspense>
   );
