@@ -13,8 +13,9 @@ export function Glass({ children, ...props }: YStackProps) {
   return (
     <YStack
       borderRadius={FILL.borderRadius}
-      borderWidth={highContrast ? 1.5 : 0}
-      borderColor="$edge"
+      // In dark mode the shadow is invisible, so a border separates the pill from the cards under it.
+      borderWidth={highContrast || dark ? 1.5 : 0}
+      borderColor={highContrast ? '$edge' : '$line'}
       backgroundColor={solid ? '$card' : 'transparent'}
       boxShadow={SHADOW.floating}
       {...props}
