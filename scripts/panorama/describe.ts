@@ -17,6 +17,10 @@ const SEA = { en: 'the sea', ko: '바다' };
 const HIGH_GROUND = { en: 'high ground', ko: '높은 지대' };
 const LOW_HILLS = { en: 'gently rising land', ko: '완만하게 높아지는 땅' };
 const OPEN_LAND = { en: 'a low skyline', ko: '낮은 지평선' };
+const APPROACH_WARNING = {
+  en: 'The way to a facility may have stairs or slopes, so read its note first.',
+  ko: '시설까지 계단이나 경사가 있을 수 있으니 시설 안내를 먼저 확인하세요.',
+};
 
 const away = ({ en, ko }: Bilingual, metres: number) => ({
   en: `${en} at ${formatDistance(metres)}`,
@@ -51,6 +55,7 @@ export function describeView({ around, horizon, signposts }: View, drawn: Biling
     { en: 'It does not show real paths, surfaces or slopes.', ko: '실제 길과 바닥, 경사는 나타내지 않습니다.' },
   ];
   if (signposts.length === 0) sentences.push({ en: `${NO_POSITIONS.en}.`, ko: `${NO_POSITIONS.ko}.` });
+  else sentences.push(APPROACH_WARNING);
   const directions = COMPASS.flatMap((point) => {
     const isThatWay = (bearing: number) => degreesApart(bearing, point.bearing) < 22.5;
     const facilities = signposts.filter((signpost) => !isCloseBy(signpost) && isThatWay(signpost.bearing));

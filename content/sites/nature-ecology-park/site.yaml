@@ -26,8 +26,8 @@ obstacle:
   kind: steep
   avoidable: false
   note:
-    en: The path slopes at about 18% before the deer, then climbs at about 16% to the viewpoint. The birds of prey come before both slopes.
-    ko: 노루 관찰장 앞에 약 18%의 경사가 있고, 이어 전망대까지 약 16%의 오르막입니다. 맹금류는 그 전에 볼 수 있습니다.
+    en: The path slopes at about 18% before the deer, then climbs at about 16% to the viewpoint, where a manual wheelchair needs a helper. The birds of prey come before both slopes.
+    ko: 노루 관찰장 앞에 약 18%의 경사가 있고, 이어 전망대까지 약 16%의 오르막이라 수동 휠체어는 밀어 줄 사람이 필요합니다. 맹금류는 그 전에 볼 수 있습니다.
   sources: [survey-early]
 features:
   toilet:

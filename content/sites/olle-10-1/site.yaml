@@ -49,7 +49,7 @@ features:
       ko: 가파도 터미널에는 경사로와 낮은 문턱이 있고, 여객선은 계단으로 오르내립니다.
     sources: [survey-early]
   rentalWheelchair:
-    value: yes
+    value: partial
     note:
       en: Ask at the Unjin Port ticket office before you sail. It takes a returnable deposit.
       ko: 배를 타기 전 운진항 매표소에서 빌릴 수 있습니다. 보증금은 반납할 때 돌려받습니다.

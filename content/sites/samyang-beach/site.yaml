@@ -26,7 +26,7 @@ obstacle:
   sources: [kto-access-2022]
 features:
   toilet:
-    value: yes
+    value: partial
     note:
       en: It is in the lifeguard building, though the city lists just one accessible cubicle, on the women's side. The toilet by the Gamsutang car park has two steps.
       ko: 구조대 사무실 건물에 있으며, 장애인용 칸은 여성용 1칸만 등록되어 있습니다. 감수탕 옆 화장실에는 계단이 2개 있습니다.

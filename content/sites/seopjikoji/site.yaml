@@ -49,7 +49,7 @@ features:
       ko: 휠체어를 빌려주지 않으니 직접 준비해야 합니다.
     sources: [roadview-2022]
   restArea:
-    value: yes
+    value: partial
     note:
       en: There are two rest spots on the steep cliff path, a short climb from the seaside car park. Neither is on the gentler path.
       ko: 바닷가 주차장에서 가파른 해안 길을 조금 오르면 쉼터가 두 곳 있습니다. 두 곳 모두 완만한 길에서는 떨어져 있습니다.

@@ -26,10 +26,11 @@ obstacle:
   sources: [survey-early]
 features:
   toilet:
-    value: yes
+    value: partial
+    conflict: true
     note:
-      en: The accessible toilet is at the park entrance by the car park, about 200 m from the start of the sea path.
-      ko: 공원 입구 주차장 옆에 장애인 화장실이 있습니다. 바다 관람로 입구와는 약 200m 떨어져 있습니다.
+      en: The accessible toilet is at the park entrance by the car park, about 200 m from the start of the sea path. The city lists an accessible cubicle on the women's side only.
+      ko: 공원 입구 주차장 옆에 장애인 화장실이 있습니다. 바다 관람로 입구와는 약 200m 떨어져 있습니다. 제주시 자료에는 장애인용 칸이 여자 화장실에만 등록되어 있습니다.
     sources: [survey-early, survey-2020, roadview-2022, toilets-2025]
   parking:
     value: yes
