@@ -14,12 +14,12 @@ describe('the video cards', () => {
 
   test('credit imported media', async () => {
     const media = {
-      'media/lantern-cape/360.mp4': { bytes: 1, credit: 'Kim Yesi, CC BY 4.0' },
-      'media/lantern-cape/photo.webp': { bytes: 1, credit: 'Lee Yesi, CC0' },
+      'media/lantern-cape/360.mp4': { bytes: 1, credit: 'Example Studio, CC BY 4.0' },
+      'media/lantern-cape/photo.webp': { bytes: 1, credit: 'Example Archive, CC0' },
     };
     await renderMediaTab({ media, siteFields: { video360: { illustrated: false } } });
-    expect(screen.getByText('Video: Kim Yesi, CC BY 4.0')).toBeTruthy();
-    expect(screen.getByText('Photo: Lee Yesi, CC0')).toBeTruthy();
+    expect(screen.getByText('Video: Example Studio, CC BY 4.0')).toBeTruthy();
+    expect(screen.getByText('Photo, cropped: Example Archive, CC0')).toBeTruthy();
     expect(screen.queryByText('Illustrated view, not a recording')).toBeNull();
   });
 

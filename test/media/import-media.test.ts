@@ -31,14 +31,14 @@ describe('an imported video', () => {
   beforeAll(async () => {
     await writeVideo(project, 'talk.mov', '1920x1080');
     project.write('talk.vtt', CAPTIONS);
-    await project.importRows(['place-0001,video,talk.mov,Kim Yesi,CC0,,talk.vtt,talk.vtt']);
+    await project.importRows(['place-0001,video,talk.mov,Example Studio,CC0,,talk.vtt,talk.vtt']);
     published = await project.publishFirstSite();
     videoFile = project.resolvePublished(published.site.docentVideoPath);
   });
 
   test('is published with its credit and captions', () => {
     const { site, media } = published;
-    expect(media[site.docentVideoPath].credit).toBe('Kim Yesi, CC0');
+    expect(media[site.docentVideoPath].credit).toBe('Example Studio, CC0');
     expect(readFileSync(project.resolvePublished(site.docentVideo.captions.en), 'utf8')).toContain('Welcome.');
   });
 
@@ -98,11 +98,11 @@ test('a recording is published as a human narration with its credit and transcri
   const project = createImportProject();
   await ffmpeg([...AUDIO_INPUT, join(project.contentDir, 'voice.wav')]);
   project.write('voice.vtt', CAPTIONS);
-  await project.importRows(['place-0001,recording,voice.wav,Kim Yesi,CC0,English,voice.vtt']);
+  await project.importRows(['place-0001,recording,voice.wav,Example Studio,CC0,English,voice.vtt']);
   const { site, media } = await project.publishFirstSite();
   const transcript = readVtt(readFileSync(project.resolvePublished(site.narration.en.transcriptPath), 'utf8'));
   expect(site.narration.en).toMatchObject({ synthetic: false, durationS: expect.closeTo(4, 0) });
-  expect(media[site.narrationPath].credit).toBe('Kim Yesi, CC0');
+  expect(media[site.narrationPath].credit).toBe('Example Studio, CC0');
   expect(transcript).toMatchObject([{ text: 'Welcome.' }]);
 });
 

@@ -102,12 +102,12 @@ describe("a curator's recording", () => {
 
   test.each(['en', 'ko'])('in %s replaces the synthetic voice, with its credit', async (language) => {
     await writeRecording(language);
-    project.write(`${SITE_DIR}/recording.${language}.credit.txt`, 'Read by Kim Yesi\n');
+    project.write(`${SITE_DIR}/recording.${language}.credit.txt`, 'Read by Example Studio\n');
     await runNarrate();
     const { sites, media } = (await publish(project.options)).catalogue;
     const track = sites[0].narration[language];
     expect(track).toMatchObject({ synthetic: false, durationS: expect.closeTo(24, 0) });
-    expect(media[track.audioPath].credit).toBe('Read by Kim Yesi');
+    expect(media[track.audioPath].credit).toBe('Read by Example Studio');
   });
 
   test('is normalised to the target loudness', async () => {

@@ -30,7 +30,7 @@ export function createNarrationBackend({ englishAudio = 'English audio', hasKore
 
   const narrationPath = addFile('narration.en.m4a', englishAudio);
   const koreanRecording = hasKoreanRecording && {
-    audioPath: addFile('narration.ko.m4a', 'Korean audio', '해설 김예시'),
+    audioPath: addFile('narration.ko.m4a', 'Korean audio', '예시 박물관'),
     durationS: 60,
   };
   const narration = {

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { draftRelease } from '../../../scripts/publish/draft';
 import { createImportProject, createJpeg, createPicture } from '../../support/media-import';
 
-const PHOTO_ROW = 'place-0001,photo,photo.jpg,Kim Yesi,CC BY 4.0';
+const PHOTO_ROW = 'place-0001,photo,photo.jpg,Example Studio,CC BY 4.0';
 
 async function createProjectWithPhoto(photo?: Buffer) {
   const project = createImportProject(2);
@@ -24,7 +24,7 @@ describe('an imported photo', () => {
     const before = await project.publishFirstSite();
     await project.importRows([PHOTO_ROW]);
     const { site, media } = await project.publishFirstSite();
-    expect(media[site.photoPath].credit).toBe('Kim Yesi, CC BY 4.0');
+    expect(media[site.photoPath].credit).toBe('Example Studio, CC BY 4.0');
     expect(media[before.site.photoPath]).toBeUndefined();
   });
 
@@ -93,9 +93,9 @@ describe('a second run', () => {
   test('applies a corrected credit', async () => {
     const project = await createProjectWithPhoto();
     await project.importRows([PHOTO_ROW]);
-    await project.importRows(['place-0001,photo,photo.jpg,Lee Yesi,CC0']);
+    await project.importRows(['place-0001,photo,photo.jpg,Example Archive,CC0']);
     const { site, media } = await project.publishFirstSite();
-    expect(media[site.photoPath].credit).toBe('Lee Yesi, CC0');
+    expect(media[site.photoPath].credit).toBe('Example Archive, CC0');
   });
 
   test('keeps the previous photo when the new file is corrupt', async () => {
