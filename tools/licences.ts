@@ -18,12 +18,12 @@ const BUILD_TOOLS = [
 const readPackage = (folder: string): Package => JSON.parse(readFileSync(join(folder, 'package.json'), 'utf8'));
 
 /** The server's and the curators' libraries share package.json, and are no part of the app. */
-function appDependencies(): string[] {
+function listAppDependencies(): string[] {
   const source = readdirSync('src', { recursive: true, encoding: 'utf8' })
     .filter((file) => /\.tsx?$/.test(file))
     .map((file) => readFileSync(join('src', file), 'utf8'))
     .join('\n');
-  const imported = new Set(source.match(/(?<=from '|import\(')(@[\w.-]+\/)?[\w.-]+/g));
+  const imported = new Set(source.match(/(?<=from '|import '|import\(')(@[\w.-]+\/)?[\w.-]+/g));
   return Object.keys(readPackage('.').dependencies ?? {}).filter((name) => imported.has(name) || PLATFORM.test(name));
 }
 
@@ -53,7 +53,7 @@ function licenceText(folder: string): string {
 
 /** Lists what ships in the app. Many packages share a licence text, so each holds an index into `texts`. */
 export async function listLicences(): Promise<void> {
-  const found = [...collect(appDependencies(), '.')].map(([folder, { name, version, license = '' }]) => ({
+  const found = [...collect(listAppDependencies(), '.')].map(([folder, { name, version, license = '' }]) => ({
     name,
     version,
     licence: license,

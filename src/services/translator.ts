@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import type { Language } from '@/lib/vocabulary';
 import en from '@/locales/en.json';
 import ko from '@/locales/ko.json';
+import './plural-rules';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
