@@ -11,6 +11,7 @@ jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   getForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   watchPositionAsync: jest.fn(),
 }));
 jest.mock('expo-file-system', () => {
@@ -52,6 +53,18 @@ test('a position watch that is stopped before it has started is still removed', 
   await new Promise(setImmediate);
   expect(remove).toHaveBeenCalled();
   expect(Location.watchPositionAsync.mock.calls[0][0]).toMatchObject({ distanceInterval: 0 });
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])('a position watch with location services enabled %s calls onError %i times', async (isEnabled, expectedCount) => {
+  const onError = jest.fn();
+  Location.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+  Location.hasServicesEnabledAsync.mockResolvedValueOnce(isEnabled);
+  createPositionService().watch(jest.fn(), onError);
+  await new Promise(setImmediate);
+  expect(onError).toHaveBeenCalledTimes(expectedCount);
 });
 
 test.each([

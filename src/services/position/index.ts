@@ -18,6 +18,10 @@ export function createPositionService(): PositionService {
     watch(onFix, onError) {
       const options = { ...OPTIONS, mayShowUserSettingsDialog };
       mayShowUserSettingsDialog = false;
+      // With location services off, Android accepts the watch and emits neither a fix nor an error.
+      Location.hasServicesEnabledAsync().then((isEnabled) => {
+        if (!isEnabled) onError();
+      }, onError);
       const started = Location.watchPositionAsync(options, (reading) => onFix(toFix(reading)), onError).catch(onError);
       return () => void started.then((subscription) => subscription?.remove());
     },
