@@ -6,6 +6,7 @@ import { publish } from '../scripts/publish';
 import { createServer } from '../server/app';
 import { generate } from '../tools/generate';
 import { runExpo } from '../tools/run-expo';
+import { listLanOrigins } from './lan-origins';
 
 const DIRECTORIES = { contentDir: 'content', publishDir: 'build/dev' };
 const PUBLISH_DEBOUNCE_MS = 100;
@@ -62,7 +63,11 @@ async function main() {
   await backend.listen({ port: apiPort, host: useLan ? '0.0.0.0' : 'localhost' });
 
   const origin = `http://localhost:${port}`;
-  void waitForBundle(origin).then(() => console.log(`\nJeongnang is at ${origin}\n`));
+  void waitForBundle(origin).then(() => {
+    console.log(`\nJeongnang is at ${origin}\n`);
+    // Headless Expo prints only its localhost URL, and does not advertise itself over Bonjour.
+    if (useLan) console.log(`In the development client, enter ${listLanOrigins(port).join(' or ')}\n`);
+  });
   await runExpo(['start', 'dev', '--dev-client', useLan ? '--lan' : '--localhost', '--port', String(port)], {
     env: { EXPO_NO_METRO_LAZY: '1', EXPO_PUBLIC_DEV_API_PORT: String(apiPort) },
     quiet: !useLan,
