@@ -26,8 +26,8 @@ obstacle:
   kind: narrow
   avoidable: false
   note:
-    en: Under the pines, about a kilometre from Sagye, the path is only 85 cm wide. Nearer Songaksan is a 57 m slope of about 9%. A companion is advised for a manual wheelchair.
-    ko: 사계포구에서 1km쯤 떨어진 소나무 구간은 폭이 85cm입니다. 송악산 쪽에는 약 9% 경사가 57m 이어집니다. 수동 휠체어라면 동행을 권합니다.
+    en: Under the pines the path is only 85 cm wide, and later it slopes at about 9%. A companion is advised for a manual wheelchair.
+    ko: 소나무 구간은 폭이 85cm이고, 그 뒤에는 약 9% 경사가 있습니다. 수동 휠체어라면 동행을 권합니다.
   sources: [survey-2020, survey-2021]
 features:
   toilet:
