@@ -55,6 +55,14 @@ test('a tapped cluster zooms in, and a position that arrives afterwards leaves t
   expect(native.setCamera.mock.calls).toEqual([[expect.objectContaining({ zoomLevel: 11 })]]);
 });
 
+test('the fallback to the drawing removes no prop from the native map, which would throw on Android', async () => {
+  const listDefinedProps = () => Object.keys(mapView().props).filter((name) => mapView().props[name] !== undefined);
+  await renderApp('/');
+  const initialProps = listDefinedProps();
+  act(() => mapView().props.onMapLoadingError());
+  expect(listDefinedProps()).toEqual(initialProps);
+});
+
 test('the dot shows only on the island', async () => {
   const position = fakePosition(ON_ISLAND);
   await renderApp('/', { position });

@@ -54,7 +54,8 @@ function MapboxCanvas({ ref, label, sources, initialBounds, padding, movable = t
       aria-label={label}
       // `styleURL` takes JSON too.
       styleURL={drawn ? seaStyle(look.palette.sea) : look.dark ? StyleURL.Dark : StyleURL.Outdoors}
-      localizeLabels={drawn ? undefined : { locale: look.language }}
+      // Always set, because Android throws a ClassCastException when this prop is removed.
+      localizeLabels={{ locale: look.language }}
       scrollEnabled={movable}
       zoomEnabled={movable}
       rotateEnabled={false}
