@@ -1,9 +1,11 @@
 import { XStack } from '@tamagui/stacks';
-import { TabList, Tabs, TabSlot, TabTrigger, useTabTrigger } from 'expo-router/ui';
+import { defaultTabsSlotRender, TabList, Tabs, TabSlot, TabTrigger, useTabTrigger } from 'expo-router/ui';
 import Compass from 'lucide-react-native/icons/compass';
 import Heart from 'lucide-react-native/icons/heart';
 import MapIcon from 'lucide-react-native/icons/map';
 import Scan from 'lucide-react-native/icons/scan';
+import { cloneElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { useLook } from '@/hooks/use-look';
 import { useShortScreen } from '@/hooks/use-cramped';
 import { useText } from '@/hooks/use-text';
@@ -58,11 +60,21 @@ function Destination({ name, icon }: (typeof DESTINATIONS)[number]) {
   );
 }
 
+/**
+ * On a phone, react-native-screens ignores `display: none`, and the default style gives an unfocused tab a height of 0.
+ * A camera move can reach the native map before the layout that restores it, so every tab keeps its full size.
+ */
+const renderTabScreen: typeof defaultTabsSlotRender = (descriptor, options) => {
+  const screen = defaultTabsSlotRender(descriptor, options);
+  if (!screen || Platform.OS === 'web') return screen;
+  return cloneElement(screen, { style: StyleSheet.absoluteFill, 'aria-hidden': !options.isFocused });
+};
+
 export function TabLayout() {
   const { t } = useText();
   return (
     <Tabs>
-      <TabSlot style={{ flexShrink: 1, flexBasis: 0 }} />
+      <TabSlot renderFn={renderTabScreen} style={{ flexShrink: 1, flexBasis: 0 }} />
       <TabList style={{ display: 'none' }}>
         {DESTINATIONS.map(({ name, href }) => (
           <TabTrigger key={name} name={name} href={href} />

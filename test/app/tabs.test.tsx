@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
+import { renderApp, settle } from '../support/render-app';
+
+async function leaveMapTab() {
+  await renderApp('/');
+  act(() => router.navigate('/explore'));
+  await settle();
+}
+
+test('an unfocused tab keeps its full size', async () => {
+  await leaveMapTab();
+  const unfocusedTab = screen.UNSAFE_root.findByProps({ activityState: 0 });
+  expect(unfocusedTab.props.style).toEqual(StyleSheet.absoluteFill);
+});
+
+test('an unfocused tab is hidden from screen readers', async () => {
+  await leaveMapTab();
+  expect(screen.getByLabelText('Zoom in', { includeHiddenElements: true })).toBeTruthy();
+  expect(screen.queryByLabelText('Zoom in')).toBeNull();
+});
