@@ -1,6 +1,6 @@
 import { fireEvent, isHiddenFromAccessibility, screen } from 'expo-router/testing-library';
 import { fakePosition, fakeStorage } from '../support/fake-services';
-import { renderApp, settle } from '../support/render-app';
+import { pressControl, renderApp, settle } from '../support/render-app';
 
 const SITE = '/site/lantern-cape';
 const FAVOURITE = { siteId: 'lantern-cape', name: 'Lantern Cape', savedAt: '2027-01-01T00:00:00Z' };
@@ -67,4 +67,15 @@ test.each([
   const controls = findControls();
   expect(controls).not.toHaveLength(0);
   expect(controls.flatMap(listMissingAttributes)).toEqual([]);
+});
+
+test.each([
+  ['/', /^Filters/],
+  [`${SITE}?tab=media`, /^Docent video/],
+  [`${SITE}?tab=route`, /^Open the map full screen/],
+])('the modal at %s opened by %s handles the escape gesture on a view that is not flattened', async (url, name) => {
+  await renderApp(url);
+  await pressControl(name);
+  const view = screen.UNSAFE_root.find(({ type, props }) => typeof type === 'string' && props.onAccessibilityEscape);
+  expect(view.props.collapsable).toBe(false);
 });

@@ -12,6 +12,7 @@ import type { Site } from '@/lib/catalogue';
 import { useServices } from '@/services/context';
 import type { VideoPlayback } from '@/store/video-playback';
 import { GUTTER, TARGET } from '@/tamagui.config';
+import { getEscapeProps } from '../ui/access-props';
 import { IconButton } from '../ui/button';
 import { Column } from '../ui/card';
 import { Heading, Text } from '../ui/text';
@@ -151,7 +152,7 @@ export function PlayerModal({ site, title, attribution, playback, children, onRe
       onRequestClose={handleBack}
     >
       <DarkTheme>
-        <View onAccessibilityEscape={handleBack} style={{ flex: 1 }}>
+        <View {...getEscapeProps(handleBack)} style={{ flex: 1 }}>
           <YStack
             flex={1}
             flexDirection={isLandscape ? 'row' : 'column'}

@@ -6,5 +6,8 @@ export const KEYBOARD_SCROLLS = Platform.OS === 'web' ? ({ tabIndex: 0 } as cons
 /** Makes a phone's screen reader take a group of texts as one stop. */
 export const READ_TOGETHER = Platform.OS === 'web' ? {} : { accessible: true };
 
+/** Handles VoiceOver's escape gesture. Without `collapsable: false`, Fabric flattens the view and drops the handler. */
+export const getEscapeProps = (onEscape: () => void) => ({ collapsable: false, onAccessibilityEscape: onEscape });
+
 /** For labels that must share one line: the system's largest font sizes shrink to fit, and are never cut. */
 export const SHRINKS_TO_FIT = Platform.OS === 'web' ? {} : { numberOfLines: 1, adjustsFontSizeToFit: true };

@@ -9,7 +9,7 @@ import { GUTTER, RADIUS } from '@/tamagui.config';
 import { IconButton } from './button';
 import { Column } from './card';
 import { SlidingPanel } from './gestures';
-import { KEYBOARD_SCROLLS } from './access-props';
+import { getEscapeProps, KEYBOARD_SCROLLS } from './access-props';
 import { Heading } from './text';
 
 type Props = { title: string; onClose(): void; footer?: ReactNode; children: ReactNode };
@@ -49,7 +49,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
         onRequestClose={onClose}
       >
         <View
-          onAccessibilityEscape={onClose}
+          {...getEscapeProps(onClose)}
           style={{
             flex: 1,
             justifyContent: 'flex-end',

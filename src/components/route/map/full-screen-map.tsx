@@ -10,7 +10,7 @@ import { pathOf } from '@/lib/route/course';
 import { getEntryPosition } from '@/lib/route/itinerary';
 import { GUTTER } from '@/tamagui.config';
 import { Screen } from '../../shell/screen';
-import { KEYBOARD_SCROLLS } from '../../ui/access-props';
+import { getEscapeProps, KEYBOARD_SCROLLS } from '../../ui/access-props';
 import { IconButton } from '../../ui/button';
 import { Divider } from '../../ui/card';
 import { Heading } from '../../ui/text';
@@ -46,7 +46,7 @@ export function FullScreenMap({ onClose, ...view }: RouteViewProps & { onClose()
       aria-label={t('route.map.title')}
       onRequestClose={onClose}
     >
-      <View style={{ flex: 1 }} onAccessibilityEscape={onClose}>
+      <View style={{ flex: 1 }} {...getEscapeProps(onClose)}>
         <Screen>
           <XStack alignItems="center" justifyContent="space-between" gap={8} padding={6} paddingLeft="$gutter">
             <Heading>{t('route.map.title')}</Heading>
