@@ -1,5 +1,6 @@
 import { Camera } from 'expo-camera';
 import { act, screen } from 'expo-router/testing-library';
+import { TAB_ROLE } from '@/components/ui/access-props';
 import { createCameraService } from '@/services/camera';
 import { setAppState } from '../support/app-state';
 import { fakePosition } from '../support/fake-services';
@@ -73,7 +74,7 @@ test('a camera that fails to mount is explained, and Retry mounts it again', asy
 });
 
 test.each([
-  ['the tab', () => pressControl('Explore', 'tab')],
+  ['the tab', () => pressControl('Explore', TAB_ROLE)],
   ['the app', () => setAppState('background')],
   ['the island', (services) => moveUser(services, SEOUL)],
 ])('leaving %s stops the camera and the compass', async (_, leave) => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Magnetometer } from 'expo-sensors';
 import { Dimensions, StyleSheet, View } from 'react-native';
+import { TAB_ROLE } from '@/components/ui/access-props';
 import { getPointsPerDegree } from '@/lib/label-layout';
 import { createOrientationService } from '@/services/orientation';
 import { fakeCamera } from '../support/fake-sensors';
@@ -115,7 +116,7 @@ test('labels that do not fit are counted on a button that opens the list', async
   const facilities = Array.from({ length: 20 }, (_, index) => createFacility(`Toilet ${index}`, 100 + index));
   await renderViewfinder({ facilities });
   await pressControl(`+${15 - queryLabels().length} more this way. List what is nearby`);
-  expect(screen.getByRole('tab', { name: 'Nearby', selected: true })).toBeTruthy();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Nearby', selected: true })).toBeTruthy();
 });
 
 test('distances refresh once a second, not on each fix', async () => {

@@ -1,4 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
+import { TAB_ROLE } from '@/components/ui/access-props';
 import { fakePosition, fakeStorage } from '../support/fake-services';
 import {
   createFacility,
@@ -87,7 +88,7 @@ describe('the Nearby list', () => {
   test('stops the compass when the tab is left', async () => {
     const { orientation } = await renderList([createFacility('Harbour', 80)]);
     expect(orientation.watchers.size).toBe(1);
-    await pressControl('Explore', 'tab');
+    await pressControl('Explore', TAB_ROLE);
     expect(orientation.watchers.size).toBe(0);
   });
 

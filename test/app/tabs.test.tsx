@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { renderApp, settle } from '../support/render-app';
 
 async function leaveMapTab() {
@@ -19,4 +19,13 @@ test('an unfocused tab is hidden from screen readers', async () => {
   await leaveMapTab();
   expect(screen.getByLabelText('Zoom in', { includeHiddenElements: true })).toBeTruthy();
   expect(screen.queryByLabelText('Zoom in')).toBeNull();
+});
+
+test.each([
+  ['/explore', 'Explore'],
+  ['/site/lantern-cape?tab=media', 'Media'],
+])('the selected tab at %s has a role that the screen reader announces', async (url, name) => {
+  const expectedRole = Platform.OS === 'ios' ? 'button' : 'tab';
+  await renderApp(url);
+  expect(screen.getByRole(expectedRole, { name, selected: true })).toBeTruthy();
 });

@@ -10,7 +10,7 @@ import { useLook } from '@/hooks/use-look';
 import { useShortScreen } from '@/hooks/use-cramped';
 import { useText } from '@/hooks/use-text';
 import { RADIUS } from '@/tamagui.config';
-import { SHRINKS_TO_FIT } from '../ui/access-props';
+import { SHRINKS_TO_FIT, TAB_ROLE } from '../ui/access-props';
 import { Glass } from '../ui/glass';
 import { Icon } from '../ui/icon';
 import { Tap } from '../ui/tap';
@@ -33,7 +33,7 @@ function Destination({ name, icon }: (typeof DESTINATIONS)[number]) {
   const tone = current ? 'accent' : 'muted';
   return (
     <Tap
-      role="tab"
+      role={TAB_ROLE}
       label={t(`tabs.${name}`)}
       aria-selected={current}
       onPress={() => switchTab(name, {})}

@@ -9,5 +9,8 @@ export const READ_TOGETHER = Platform.OS === 'web' ? {} : { accessible: true };
 /** Handles VoiceOver's escape gesture. Without `collapsable: false`, Fabric flattens the view and drops the handler. */
 export const getEscapeProps = (onEscape: () => void) => ({ collapsable: false, onAccessibilityEscape: onEscape });
 
+/** React Native maps `tab` to no trait on iOS, where VoiceOver would read it as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** For labels that must share one line: the system's largest font sizes shrink to fit, and are never cut. */
 export const SHRINKS_TO_FIT = Platform.OS === 'web' ? {} : { numberOfLines: 1, adjustsFontSizeToFit: true };

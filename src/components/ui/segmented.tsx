@@ -2,6 +2,7 @@ import { XStack } from '@tamagui/stacks';
 import { useCramped } from '@/hooks/use-cramped';
 import { useLook } from '@/hooks/use-look';
 import { RADIUS, SHADOW } from '@/tamagui.config';
+import { TAB_ROLE } from './access-props';
 import { Tap } from './tap';
 import { Text } from './text';
 
@@ -33,7 +34,7 @@ export function Segmented<T extends string | number>({ label, role, options, val
         return (
           <Tap
             key={option.value}
-            role={role}
+            role={role === 'tab' ? TAB_ROLE : role}
             label={option.label}
             {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
             onPress={() => onChange(option.value)}
