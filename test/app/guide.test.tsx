@@ -8,6 +8,11 @@ const rowNames = () =>
   screen.queryAllByRole('button', { name: /360° video$/ }).map((row) => row.props.accessibilityLabel.split(',')[0]);
 
 describe('Explore', () => {
+  test('dragging the results dismisses the keyboard', async () => {
+    await renderApp('/explore');
+    expect(screen.UNSAFE_getByType('RCTScrollView').props.keyboardDismissMode).toBe('on-drag');
+  });
+
   test('lists a catalogue that has only the required fields, by name', async () => {
     await renderApp('/explore');
     expect(rowNames()).toEqual(['Driftwood Beach', 'Kite Museum', 'Lantern Cape']);

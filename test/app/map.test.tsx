@@ -1,5 +1,6 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Keyboard } from 'react-native';
 import { setAppState } from '../support/app-state';
 import { fakePosition } from '../support/fake-services';
 import { renderApp, settle } from '../support/render-app';
@@ -61,6 +62,13 @@ test('the fallback to the drawing removes no prop from the native map, which wou
   const initialProps = listDefinedProps();
   act(() => mapView().props.onMapLoadingError());
   expect(listDefinedProps()).toEqual(initialProps);
+});
+
+test('touching the map dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderApp('/');
+  fireEvent(mapView(), 'touchStart');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('the dot shows only on the island', async () => {

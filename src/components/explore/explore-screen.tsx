@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCramped, useShortScreen } from '@/hooks/use-cramped';
 import { useMatchingSites, useSortedSites } from '@/hooks/use-matching-sites';
@@ -95,6 +96,8 @@ export function ExploreScreen({ title, note }: { title?: string; note?: string }
           ListHeaderComponent={headerScrolls ? header : undefined}
           ListEmptyComponent={NoMatches}
           keyboardShouldPersistTaps="handled"
+          // In a browser, `on-drag` also blurs the field on the scroll to the top that follows each keystroke.
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           contentContainerStyle={{ paddingBottom: dockHeight + 8 }}
         />
       </ListActivity>

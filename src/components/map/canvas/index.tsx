@@ -1,5 +1,6 @@
 import { Camera, Images, MapView, setAccessToken, setTelemetryEnabled, StyleURL } from '@rnmapbox/maps';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useLook } from '@/hooks/use-look';
 import type { Bounds } from '@/lib/geo';
 import { useServices } from '@/services/context';
@@ -65,6 +66,8 @@ function MapboxCanvas({ ref, label, sources, initialBounds, padding, movable = t
       surfaceView={movable}
       logoPosition={{ left: 8, bottom: movable ? padding.bottom : 8 }}
       attributionPosition={{ left: 96, bottom: movable ? padding.bottom : 8 }}
+      // The search keyboard would cover the card of a tapped pin.
+      onTouchStart={() => Keyboard.dismiss()}
       onPress={on.onPressNothing}
       onCameraChanged={({ properties }) => (zoom.current = properties.zoom)}
       onMapIdle={({ properties }) => on.onZoom?.(properties.zoom)}
