@@ -1,6 +1,6 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Keyboard } from 'react-native';
+import { Keyboard, PixelRatio, Platform } from 'react-native';
 import { setAppState } from '../support/app-state';
 import { fakePosition } from '../support/fake-services';
 import { renderApp, settle } from '../support/render-app';
@@ -69,6 +69,12 @@ test('touching the map dismisses the keyboard', async () => {
   await renderApp('/');
   fireEvent(mapView(), 'touchStart');
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('the hit area is 44 pt, which Android takes in physical pixels', async () => {
+  const expectedSize = Platform.OS === 'android' ? 44 * PixelRatio.get() : 44;
+  await renderApp('/');
+  expect(source('sites').props.hitbox).toEqual({ width: expectedSize, height: expectedSize });
 });
 
 test('the dot shows only on the island', async () => {

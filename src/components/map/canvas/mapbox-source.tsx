@@ -1,11 +1,14 @@
 import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { Feature } from 'geojson';
 import { useRef, type ComponentType } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import { TARGET } from '@/tamagui.config';
 import { pressedFeature } from './pressed-feature';
 import type { MapLayer, MapSource } from './types';
 
 const FONT = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
+/** Android measures `hitbox` in physical pixels, and iOS in points. */
+const HITBOX_SIZE = Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(TARGET) : TARGET;
 
 type LayerProps = { id: string; filter?: unknown; minZoomLevel?: number; maxZoomLevel?: number; style: object };
 
@@ -39,7 +42,7 @@ export function MapboxSource({ source: { id, data, layers, cluster, onPress }, o
       cluster={!!cluster}
       clusterRadius={cluster?.radius}
       clusterMaxZoomLevel={cluster?.maxZoom}
-      hitbox={{ width: TARGET, height: TARGET }}
+      hitbox={{ width: HITBOX_SIZE, height: HITBOX_SIZE }}
       onPress={
         onPress &&
         (({ features, coordinates }) =>
