@@ -1,4 +1,5 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Keyboard, PixelRatio, Platform } from 'react-native';
 import { setAppState } from '../support/app-state';
@@ -75,6 +76,14 @@ test('the hit area is 44 pt, which Android takes in physical pixels', async () =
   const expectedSize = Platform.OS === 'android' ? 44 * PixelRatio.get() : 44;
   await renderApp('/');
   expect(source('sites').props.hitbox).toEqual({ width: expectedSize, height: expectedSize });
+});
+
+test('a second map does not configure Mapbox again', async () => {
+  await renderApp('/');
+  act(() => router.navigate('/site/lantern-cape?tab=route'));
+  await settle();
+  expect(screen.UNSAFE_getAllByType('MapView')).toHaveLength(2);
+  expect(setTelemetryEnabled).toHaveBeenCalledTimes(1);
 });
 
 test('the dot shows only on the island', async () => {

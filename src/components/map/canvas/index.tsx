@@ -3,6 +3,8 @@ import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useLook } from '@/hooks/use-look';
 import type { Bounds } from '@/lib/geo';
+import { oncePer } from '@/lib/memo';
+import type { Services } from '@/services';
 import { useServices } from '@/services/context';
 import { islandSources, stackSources } from '../layers/island';
 import { MAP_ICONS } from './icons';
@@ -87,17 +89,21 @@ function MapboxCanvas({ ref, label, sources, initialBounds, padding, movable = t
 /** Android's map view crashes without a token. */
 export const useHasMap = () => !!useServices().mapToken;
 
+/** Runs once, because on Android each `setTelemetryEnabled` call creates a map view that is never destroyed. */
+const configureMapbox = oncePer(async ({ mapToken }: Services) => {
+  if (!mapToken) return false;
+  await setAccessToken(mapToken);
+  setTelemetryEnabled(false);
+  return true;
+});
+
 export function MapCanvas(props: MapCanvasProps) {
-  const { mapToken } = useServices();
+  const services = useServices();
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    if (!mapToken) return;
-    void setAccessToken(mapToken).then(() => {
-      setTelemetryEnabled(false);
-      setReady(true);
-    });
-  }, [mapToken]);
+    void configureMapbox(services).then(setReady);
+  }, [services]);
 
   return ready ? <MapboxCanvas {...props} /> : null;
 }
