@@ -29,3 +29,10 @@ test.each([
   await renderApp(url);
   expect(screen.getByRole(expectedRole, { name, selected: true })).toBeTruthy();
 });
+
+test('a tab label that shrinks to fit has no fixed line height', async () => {
+  await renderApp('/');
+  const { adjustsFontSizeToFit, style } = screen.getByText('Saved').props;
+  expect(adjustsFontSizeToFit).toBe(true);
+  expect(StyleSheet.flatten(style).lineHeight).toBeUndefined();
+});

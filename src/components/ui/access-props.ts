@@ -12,5 +12,9 @@ export const getEscapeProps = (onEscape: () => void) => ({ collapsable: false, o
 /** React Native maps `tab` to no trait on iOS, where VoiceOver would read it as plain text. */
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-/** For labels that must share one line: the system's largest font sizes shrink to fit, and are never cut. */
-export const SHRINKS_TO_FIT = Platform.OS === 'web' ? {} : { numberOfLines: 1, adjustsFontSizeToFit: true };
+/**
+ * For labels that must share one line: the system's largest font sizes shrink to fit, and are never cut. iOS does not
+ * scale a fixed `lineHeight`, so a frame rounded to just below it would shrink the font to 4 pt.
+ */
+export const SHRINKS_TO_FIT =
+  Platform.OS === 'web' ? {} : { numberOfLines: 1, adjustsFontSizeToFit: true, lineHeight: undefined };
