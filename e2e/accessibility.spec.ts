@@ -47,7 +47,7 @@ for (const [problem, html] of Object.entries({
   covered: '<p>Accessibility</p><div style="position: fixed; inset: 0"></div>',
 })) {
   test(`the layout audit reports an element that is ${problem}`, async ({ page }) => {
-    await page.setContent(`<div role="main">${html}</div>`);
+    await page.setContent(`<div id="root">${html}</div>`);
     expect(await auditLayout(page)).toEqual([expect.stringContaining(problem)]);
   });
 }

@@ -12,7 +12,7 @@ export const CONTROL_SELECTOR = [
 /** Runs in the page. Audits the topmost dialog if one is open, and otherwise the whole screen. */
 function findLayoutProblems({ controlSelector, minTargetSize }) {
   const TOLERANCE_PX = 1.5;
-  const scope = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.querySelector('[role=main]');
+  const scope = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.querySelector('#root');
   const isRendered = (element) => element.checkVisibility({ opacityProperty: true, visibilityProperty: true });
   const hasOwnText = (element) =>
     [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE && node.data.trim());

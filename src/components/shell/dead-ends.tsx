@@ -3,6 +3,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Signpost from 'lucide-react-native/icons/signpost';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Platform } from 'react-native';
 import { usePageTitle } from '@/hooks/use-page-title';
 import { useText } from '@/hooks/use-text';
 import { Button } from '../ui/button';
@@ -25,19 +26,21 @@ export function NotFoundScreen() {
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useText();
+  // In a browser the error may be a failed lazy import, which React caches until the page is loaded again.
+  const handleRetry = Platform.OS === 'web' ? () => location.reload() : retry;
+
+  function openMap() {
+    if (Platform.OS === 'web') return location.assign('/');
+    router.dismissTo('/');
+    void retry();
+  }
+
   return (
     <Screen>
       <ScrollBody>
         <EmptyState icon={TriangleAlert} title={t('errors.crash')} message={t('errors.crashHint')}>
-          <Button icon={RotateCw} label={t('common.retry')} onPress={retry} />
-          <Button
-            kind="plain"
-            label={t('common.openMap')}
-            onPress={() => {
-              router.dismissTo('/');
-              void retry();
-            }}
-          />
+          <Button icon={RotateCw} label={t('common.retry')} onPress={handleRetry} />
+          <Button kind="plain" label={t('common.openMap')} onPress={openMap} />
         </EmptyState>
       </ScrollBody>
     </Screen>
