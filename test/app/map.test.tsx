@@ -1,7 +1,7 @@
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Keyboard, PixelRatio, Platform } from 'react-native';
+import { BackHandler, Keyboard, PixelRatio, Platform } from 'react-native';
 import { setAppState } from '../support/app-state';
 import { fakePosition } from '../support/fake-services';
 import { renderApp, settle } from '../support/render-app';
@@ -109,3 +109,16 @@ test('denied location gets the banner, which opens Settings', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Settings' }));
   expect(services.links.openSettings).toHaveBeenCalled();
 });
+
+if (Platform.OS === 'android') {
+  test('the back button closes the pin card', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp('/');
+    await tap(source('sites').props.shape.features[0]);
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    act(() => void expect(handleBackPress()).toBe(true));
+
+    expect(screen.queryByRole('button', { name: 'Save Lantern Cape' })).toBeNull();
+  });
+}

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompassUpdates } from '@/hooks/use-compass-updates';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useFocusOnShow } from '@/hooks/use-focus-on-show';
 import { useText } from '@/hooks/use-text';
 import type { Facility } from '@/lib/catalogue';
@@ -55,6 +56,7 @@ function LabelList({ targets, onSelect }: { targets: LocatedPoi[]; onSelect(poi:
 function FacilityPopover({ facility, onClose }: { facility: Facility; onClose(): void }) {
   const { local } = useText();
   const containerRef = useFocusOnShow(local(facility, 'name'));
+  useBackButton(onClose);
   return (
     <FloatingColumn ref={containerRef} position="absolute" bottom={0} maxHeight="100%">
       <ScrollView bounces={false} style={{ borderRadius: RADIUS.panel, boxShadow: SHADOW.floating }}>

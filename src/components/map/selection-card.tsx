@@ -1,4 +1,5 @@
 import { ScrollView } from 'react-native';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useFocusOnShow } from '@/hooks/use-focus-on-show';
 import type { Facility, Site } from '@/lib/catalogue';
 import { useGuide } from '@/store/use-catalogue';
@@ -21,6 +22,7 @@ function PlaceCard({ place }: { place: Site | Facility }) {
   const focus = useMapFocus((state) => state.focus);
   const frame = useFocusOnShow(local(place, 'name'));
   const close = () => focus({ selection: null });
+  useBackButton(close);
   return (
     <FloatingColumn ref={frame} flexShrink={1}>
       <ScrollView bounces={false} style={{ flexGrow: 0, borderRadius: RADIUS.panel, boxShadow: SHADOW.floating }}>
