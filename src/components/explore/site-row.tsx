@@ -1,7 +1,5 @@
 import Headphones from 'lucide-react-native/icons/headphones';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useDistance } from '@/hooks/use-distance';
 import { useText } from '@/hooks/use-text';
 import type { Site } from '@/lib/catalogue';
@@ -15,11 +13,6 @@ import { Icon } from '../ui/icon';
 import { FEATURE_ICONS, VALUE_LOOKS } from '../ui/symbols';
 import { Text } from '../ui/text';
 import { PictureRow } from './picture-row';
-
-/** Hides its children without unmounting them. The list recycles rows, and mounting an SVG icon is their slowest step. */
-function Marker({ visible, children }: { visible: boolean; children: ReactNode }) {
-  return <View style={{ display: visible ? 'flex' : 'none' }}>{children}</View>;
-}
 
 export function SiteRow({ site }: { site: Site }) {
   const { t } = useText();
@@ -50,22 +43,16 @@ export function SiteRow({ site }: { site: Site }) {
       <Text variant="small" tone="muted" marginTop={-2}>
         {subtitle.join(' · ')}
       </Text>
-      <Marker visible={present.length > 0}>
+      {present.length > 0 && (
         <Wrap gap={9}>
-          {FEATURES.map((feature) => (
-            <Marker key={feature} visible={present.includes(feature)}>
-              <Icon shape={FEATURE_ICONS[feature]} size={17} tone="accent" />
-            </Marker>
+          {present.map((feature) => (
+            <Icon key={feature} shape={FEATURE_ICONS[feature]} size={17} tone="accent" />
           ))}
         </Wrap>
-      </Marker>
+      )}
       <Wrap gap={5} marginTop={2}>
-        <Marker visible={site.narrationPath !== null}>
-          <Badge icon={Headphones} label={t('explore.narration')} />
-        </Marker>
-        <Marker visible={site.video360Path !== null}>
-          <Badge icon={Rotate3d} label="360°" />
-        </Marker>
+        {site.narrationPath !== null && <Badge icon={Headphones} label={t('explore.narration')} />}
+        {site.video360Path !== null && <Badge icon={Rotate3d} label="360°" />}
         {findings.map((finding, index) => (
           <Badge key={index} {...finding} />
         ))}
