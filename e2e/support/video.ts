@@ -31,8 +31,9 @@ export function serveGradientVideo(backend) {
 /** Decodes the screen pixel of the gradient video that lies `offsetX` px right of the viewport's centre. */
 export async function readGradientPixel(page, offsetX = 0) {
   const { x, y } = await getViewportCentre(page);
-  const screenshot = await page.screenshot({ clip: { x: x + offsetX, y, width: 1, height: 1 } });
-  const [red, green, blue] = await sharp(screenshot).raw().toBuffer();
+  // Cropped here, because Chromium resizes the view for a clipped screenshot, which can disturb the next input event.
+  const pixel = sharp(await page.screenshot()).extract({ left: x + offsetX, top: y, width: 1, height: 1 });
+  const [red, green, blue] = await pixel.raw().toBuffer();
   return { bearing: (red / 255) * 360 - 180, pitch: 90 - (green / 255) * 180, timeS: blue / 64 };
 }
 
@@ -57,10 +58,19 @@ async function getViewportCentre(page) {
   return { x: Math.round(x + width / 2), y: Math.round(y + height / 2) };
 }
 
+/** Waits until Chromium routes input at the viewport's centre to the sandboxed frame, and returns that point. */
+async function hoverViewportCentre(page) {
+  const { x, y } = await getViewportCentre(page);
+  await expect(async () => {
+    await page.mouse.move(x, y);
+    expect(await page.frameLocator('iframe').locator('canvas:hover').count()).toBe(1);
+  }).toPass({ timeout: 20_000 });
+  return { x, y };
+}
+
 /** Drags with the mouse from the viewport's centre by `deltaX` and `deltaY` px. */
 export async function dragMouse(page, deltaX, deltaY) {
-  const { x, y } = await getViewportCentre(page);
-  await page.mouse.move(x, y);
+  const { x, y } = await hoverViewportCentre(page);
   await page.mouse.down();
   await page.mouse.move(x + deltaX, y + deltaY, { steps: 3 });
   await page.mouse.up();
@@ -68,7 +78,7 @@ export async function dragMouse(page, deltaX, deltaY) {
 
 /** Each argument is the path of one finger, as `[x, y]` offsets from the viewport's centre. */
 export async function dragFingers(page, ...paths) {
-  const { x, y } = await getViewportCentre(page);
+  const { x, y } = await hoverViewportCentre(page);
   const devtools = await page.context().newCDPSession(page);
   for (const index of paths[0].keys()) {
     const touchPoints = paths.map((path, id) => ({ id, x: x + path[index][0], y: y + path[index][1] }));
